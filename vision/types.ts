@@ -1,0 +1,60 @@
+/** Left, top, right and bottom edges, in pixels of the upright camera frame. */
+export type Box = readonly [number, number, number, number];
+
+export type VehicleLabel = 'car' | 'truck' | 'motorcycle';
+
+/** The pinhole model of the upright camera frame. */
+export interface CameraIntrinsics {
+  widthPx: number;
+  heightPx: number;
+  focalLengthPx: number;
+  principalXPx: number;
+  principalYPx: number;
+}
+
+export interface Detection {
+  box: Box;
+  label: VehicleLabel;
+  score: number;
+}
+
+/** Statistics of the road region, each in 0..1. */
+export interface ImageStatistics {
+  meanLuma: number;
+  saturatedRatio: number;
+  rainScore: number;
+}
+
+/** The lead's image patch, aligned with its patch in an earlier frame. */
+export interface LeadAlignment {
+  /** The `leadTrackId` of the FrameConfig under which both patches were taken. */
+  trackId: number;
+  /** Where the lead is in this frame. */
+  box: Box;
+  /** The lead's size in this frame over its size `intervalMs` earlier. */
+  scaleRatio: number;
+  intervalMs: number;
+  /** Normalised cross-correlation of the aligned patches, in -1..1. */
+  correlation: number;
+}
+
+/** Everything that leaves the camera thread for one frame. It holds no pixels. */
+export interface FrameObservation {
+  timestampMs: number;
+  camera: CameraIntrinsics;
+  /** The part of the frame that the detector sees; boxes are clipped to it. */
+  cropBox: Box;
+  /** Null when the detector did not run on this frame. */
+  detections: Detection[] | null;
+  statistics: ImageStatistics;
+  leadAlignment: LeadAlignment | null;
+}
+
+/** What the monitor tells the camera thread about the next frames. */
+export interface FrameConfig {
+  /** Null selects the principal point's row. */
+  horizonRowPx: number | null;
+  frameRateHz: number;
+  leadBox: Box | null;
+  leadTrackId: number | null;
+}
