@@ -1,0 +1,36 @@
+import type {ReactElement} from 'react';
+import {StyleSheet} from 'react-native';
+import Svg, {G} from 'react-native-svg';
+import {getRowPx, SCENE_CAMERA} from '../../simulation/projection';
+import {Backdrop} from './Backdrop';
+import {PALETTES} from './palettes';
+import type {LayerProps} from './paths';
+import {Road} from './Road';
+
+export type ScenePictureProps = LayerProps;
+
+const {widthPx, heightPx, principalXPx, principalYPx} = SCENE_CAMERA;
+
+/** Draws the scene in frame pixels, scaled to cover its parent like a camera preview. */
+export function ScenePicture({state, odometerM}: LayerProps): ReactElement {
+  const palette = PALETTES[state.environment];
+  // Roll rotates the whole image, so the layers are drawn without it.
+  const layerProps = {
+    state: {...state, mount: {...state.mount, rollDeg: 0}},
+    odometerM,
+  };
+  return (
+    <Svg
+      style={StyleSheet.absoluteFill}
+      width="100%"
+      height="100%"
+      viewBox={`0 0 ${widthPx} ${heightPx}`}
+      preserveAspectRatio="xMidYMid slice">
+      <G
+        transform={`rotate(${-state.mount.rollDeg} ${principalXPx} ${principalYPx})`}>
+        <Backdrop palette={palette} horizonRowPx={getRowPx(state.mount, 0)} />
+        <Road {...layerProps} />
+      </G>
+    </Svg>
+  );
+}
