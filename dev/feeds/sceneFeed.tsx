@@ -16,8 +16,8 @@ import {
   simulateObservation,
   simulateSpeed,
 } from '../simulation/sensors';
+import type {LayerProps} from './picture/paths';
 import {ScenePicture} from './picture/ScenePicture';
-import type {ScenePictureProps} from './picture/ScenePicture';
 
 const FRAME_TICK_MS = 100;
 const MOTION_INTERVAL_MS = 100;
@@ -85,7 +85,7 @@ export function createSceneFeed(
   }
 
   function CameraPreview({isActive}: CameraPreviewProps) {
-    const [picture, setPicture] = useState<ScenePictureProps | null>(null);
+    const [picture, setPicture] = useState<LayerProps | null>(null);
     useEffect(restartScene, []);
     useEffect(() => {
       if (!isActive) {

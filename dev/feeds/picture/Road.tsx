@@ -11,7 +11,7 @@ const EDGE_LINE_OFFSET_M = 1.5 * LANE_WIDTH_M;
 const MARKING_WIDTH_M = 0.14;
 const DASH_LENGTH_M = 3;
 const DASH_SPACING_M = 9;
-const POST_SPACING_M = 4;
+const POST_SPACING_M = 6;
 const SIDES = [-1, 1];
 
 function traceMarkings({state, odometerM}: LayerProps, side: number): string {

@@ -1,13 +1,19 @@
 import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
 import Svg, {G} from 'react-native-svg';
-import {getRowPx, SCENE_CAMERA} from '../../simulation/projection';
+import {
+  getHoodRowPx,
+  getRowPx,
+  SCENE_CAMERA,
+} from '../../simulation/projection';
 import {Backdrop} from './Backdrop';
+import {Foreground} from './Foreground';
 import {PALETTES} from './palettes';
 import type {LayerProps} from './paths';
 import {Road} from './Road';
-
-export type ScenePictureProps = LayerProps;
+import {Traffic} from './Traffic';
+import {Trees} from './Trees';
+import {Tunnel} from './Tunnel';
 
 const {widthPx, heightPx, principalXPx, principalYPx} = SCENE_CAMERA;
 
@@ -28,8 +34,23 @@ export function ScenePicture({state, odometerM}: LayerProps): ReactElement {
       preserveAspectRatio="xMidYMid slice">
       <G
         transform={`rotate(${-state.mount.rollDeg} ${principalXPx} ${principalYPx})`}>
-        <Backdrop palette={palette} horizonRowPx={getRowPx(state.mount, 0)} />
+        {state.environment === 'tunnel' ? (
+          <Tunnel {...layerProps} />
+        ) : (
+          <>
+            <Backdrop
+              palette={palette}
+              horizonRowPx={getRowPx(state.mount, 0)}
+            />
+            <Trees {...layerProps} />
+          </>
+        )}
         <Road {...layerProps} />
+        <Traffic {...layerProps} />
+        <Foreground
+          environment={state.environment}
+          hoodRowPx={getHoodRowPx(state.mount)}
+        />
       </G>
     </Svg>
   );
