@@ -25,3 +25,47 @@ export function computeIou(a: Box, b: Box): number {
     intersection;
   return intersection > 0 && union > 0 ? intersection / union : 0;
 }
+
+/** Scales box about its centre, then shifts it. */
+export function transformBox(
+  box: Box,
+  scale: number,
+  shiftXPx: number,
+  shiftYPx: number,
+): Box {
+  'worklet';
+  const centerX = (box[0] + box[2]) / 2 + shiftXPx;
+  const centerY = (box[1] + box[3]) / 2 + shiftYPx;
+  const halfWidth = (scale * (box[2] - box[0])) / 2;
+  const halfHeight = (scale * (box[3] - box[1])) / 2;
+  return [
+    centerX - halfWidth,
+    centerY - halfHeight,
+    centerX + halfWidth,
+    centerY + halfHeight,
+  ];
+}
+
+/** Applies to box the shift and scale that map `from` onto `to`. */
+export function mapBox(box: Box, from: Box, to: Box): Box {
+  'worklet';
+  const scaleX = getBoxWidth(to) / getBoxWidth(from);
+  const scaleY = getBoxHeight(to) / getBoxHeight(from);
+  return [
+    to[0] + (box[0] - from[0]) * scaleX,
+    to[1] + (box[1] - from[1]) * scaleY,
+    to[0] + (box[2] - from[0]) * scaleX,
+    to[1] + (box[3] - from[1]) * scaleY,
+  ];
+}
+
+/** The result's width or height is not positive when box lies outside bounds. */
+export function clipBox(box: Box, bounds: Box): Box {
+  'worklet';
+  return [
+    Math.max(box[0], bounds[0]),
+    Math.max(box[1], bounds[1]),
+    Math.min(box[2], bounds[2]),
+    Math.min(box[3], bounds[3]),
+  ];
+}

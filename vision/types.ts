@@ -58,3 +58,36 @@ export interface FrameConfig {
   leadBox: Box | null;
   leadTrackId: number | null;
 }
+
+/** The part of the frame that becomes the band. */
+export interface Crop {
+  box: Box;
+  /** The band's first row in the frame resized to BAND_WIDTH_PX. */
+  topRow: number;
+}
+
+/** The detector's two output tensors. */
+export interface ModelOutputs {
+  scores: Float32Array;
+  distances: Float32Array;
+}
+
+export interface FrameInfo {
+  timestampMs: number;
+  camera: CameraIntrinsics;
+  /** Width of the centred part of the frame that is resized to BAND_WIDTH_PX. */
+  sourceWidthPx: number;
+  config: FrameConfig;
+}
+
+/** Tells the caller which pixels to supply and whether to run the model on them. */
+export interface FramePlan extends FrameInfo {
+  crop: Crop;
+  shouldRunDetector: boolean;
+}
+
+/** The band's pixels, and the part of the frame that they show. */
+export interface Band {
+  pixels: Float32Array;
+  cropBox: Box;
+}

@@ -1,0 +1,140 @@
+import {BAND_HEIGHT_PX, BAND_WIDTH_PX} from './band';
+import {computeIou} from './box';
+import type {Box, Detection, ModelOutputs, VehicleLabel} from './types';
+
+/** The lowest score that continues a track. */
+export const MIN_DETECTION_SCORE = 0.35;
+/** Cells below MIN_DETECTION_SCORE still refine the box of a stronger one. */
+const MIN_CANDIDATE_SCORE = 0.3;
+const SUPPRESSION_IOU = 0.5;
+const VOTING_IOU = 0.6;
+
+export const STRIDES = [8, 16, 32];
+/** Car, motorcycle, bus, train and truck. */
+export const CLASS_COUNT = 5;
+export const EDGE_COUNT = 4;
+export const CELL_COUNT = STRIDES.reduce(
+  (count, stride) => count + (BAND_WIDTH_PX * BAND_HEIGHT_PX) / stride ** 2,
+  0,
+);
+
+/** Returns the cell's box in band pixels, clipped to the band. */
+function decodeBox(distances: Float32Array, cellIndex: number): Box {
+  'worklet';
+  let level = 0;
+  let index = cellIndex;
+  while (index >= (BAND_WIDTH_PX * BAND_HEIGHT_PX) / STRIDES[level] ** 2) {
+    index -= (BAND_WIDTH_PX * BAND_HEIGHT_PX) / STRIDES[level] ** 2;
+    level++;
+  }
+  const stride = STRIDES[level];
+  const columnCount = BAND_WIDTH_PX / stride;
+  const x = ((index % columnCount) + 0.5) * stride;
+  const y = (Math.floor(index / columnCount) + 0.5) * stride;
+  const offset = cellIndex * EDGE_COUNT;
+  return [
+    Math.max(0, x - distances[offset]),
+    Math.max(0, y - distances[offset + 1]),
+    Math.min(BAND_WIDTH_PX, x + distances[offset + 2]),
+    Math.min(BAND_HEIGHT_PX, y + distances[offset + 3]),
+  ];
+}
+
+function decodeCandidates({scores, distances}: ModelOutputs): Detection[] {
+  'worklet';
+  const minSquaredScore = MIN_CANDIDATE_SCORE ** 2;
+  const classCount = CLASS_COUNT;
+  const scoreCount = scores.length;
+  const candidates: Detection[] = [];
+  for (let offset = 0; offset < scoreCount; offset += classCount) {
+    const car = scores[offset];
+    const motorcycle = scores[offset + 1];
+    const bus = scores[offset + 2];
+    const train = scores[offset + 3];
+    const truck = scores[offset + 4];
+    // A truck's rear splits its score between classes, so they count by their L2 norm.
+    const squaredNorm = car * car + bus * bus + train * train + truck * truck;
+    const isMotorcycle = motorcycle * motorcycle > squaredNorm;
+    const squaredScore = isMotorcycle ? motorcycle * motorcycle : squaredNorm;
+    if (squaredScore >= minSquaredScore) {
+      const box = decodeBox(distances, offset / classCount);
+      const vehicleLabel: VehicleLabel =
+        car >= Math.max(bus, train, truck) ? 'car' : 'truck';
+      if (box[2] > box[0] && box[3] > box[1]) {
+        candidates.push({
+          box,
+          label: isMotorcycle ? 'motorcycle' : vehicleLabel,
+          score: Math.min(1, Math.sqrt(squaredScore)),
+        });
+      }
+    }
+  }
+  return candidates;
+}
+
+/** Returns the mean of the boxes, weighted by squared score. */
+function averageBoxes(voters: Detection[]): Box {
+  'worklet';
+  let left = 0;
+  let top = 0;
+  let right = 0;
+  let bottom = 0;
+  let total = 0;
+  for (let index = 0; index < voters.length; index++) {
+    const {box, score} = voters[index];
+    const weight = score * score;
+    left += weight * box[0];
+    top += weight * box[1];
+    right += weight * box[2];
+    bottom += weight * box[3];
+    total += weight;
+  }
+  return [left / total, top / total, right / total, bottom / total];
+}
+
+/** Non-maximum suppression across classes, with box voting. */
+function suppressOverlaps(candidates: Detection[]): Detection[] {
+  'worklet';
+  const detections: Detection[] = [];
+  let remaining = candidates.sort((a, b) => b.score - a.score);
+  while (remaining.length > 0 && remaining[0].score >= MIN_DETECTION_SCORE) {
+    const best = remaining[0];
+    const voters = [best];
+    const others: Detection[] = [];
+    for (let index = 1; index < remaining.length; index++) {
+      const candidate = remaining[index];
+      const iou = computeIou(best.box, candidate.box);
+      if (iou <= SUPPRESSION_IOU) {
+        others.push(candidate);
+      } else if (iou > VOTING_IOU) {
+        voters.push(candidate);
+      }
+    }
+    detections.push({...best, box: averageBoxes(voters)});
+    remaining = others;
+  }
+  return detections;
+}
+
+/** Returns one detection per vehicle, best first, in frame pixels and clipped to cropBox. */
+export function decodeDetections(
+  outputs: ModelOutputs,
+  cropBox: Box,
+): Detection[] {
+  'worklet';
+  const [left, top, right, bottom] = cropBox;
+  const scaleX = (right - left) / BAND_WIDTH_PX;
+  const scaleY = (bottom - top) / BAND_HEIGHT_PX;
+  return suppressOverlaps(decodeCandidates(outputs)).map(
+    ({box, label, score}) => ({
+      box: [
+        left + box[0] * scaleX,
+        top + box[1] * scaleY,
+        left + box[2] * scaleX,
+        top + box[3] * scaleY,
+      ],
+      label,
+      score,
+    }),
+  );
+}

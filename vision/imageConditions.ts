@@ -1,0 +1,17 @@
+import type {ImageStatistics} from './types';
+
+export const DARK_MEAN_LUMA = 0.12;
+export const GLARE_SATURATED_RATIO = 0.08;
+export const RAIN_SCORE = 0.5;
+
+export function isDark({meanLuma}: ImageStatistics): boolean {
+  return meanLuma < DARK_MEAN_LUMA;
+}
+
+export function hasGlare({saturatedRatio}: ImageStatistics): boolean {
+  return saturatedRatio > GLARE_SATURATED_RATIO;
+}
+
+export function hasRain({rainScore}: ImageStatistics): boolean {
+  return rainScore > RAIN_SCORE;
+}

@@ -1,0 +1,33 @@
+import {BAND_HEIGHT_PX, BAND_WIDTH_PX, CHANNEL_COUNT} from './band';
+import {HORIZON_HEIGHT_RATIO} from './crop';
+import type {ImageStatistics} from './types';
+
+const SAMPLE_STEP_PX = 8;
+const SATURATED_LUMA = 0.98;
+
+export function computeImageStatistics(pixels: Float32Array): ImageStatistics {
+  'worklet';
+  const rowLength = BAND_WIDTH_PX * CHANNEL_COUNT;
+  const step = SAMPLE_STEP_PX * CHANNEL_COUNT;
+  const firstRow = Math.round(HORIZON_HEIGHT_RATIO * BAND_HEIGHT_PX);
+  let lumaSum = 0;
+  let saturatedCount = 0;
+  let sampleCount = 0;
+  for (let row = firstRow; row < BAND_HEIGHT_PX; row += SAMPLE_STEP_PX) {
+    const end = (row + 1) * rowLength;
+    for (let offset = row * rowLength; offset < end; offset += step) {
+      const luma =
+        0.299 * pixels[offset] +
+        0.587 * pixels[offset + 1] +
+        0.114 * pixels[offset + 2];
+      lumaSum += luma;
+      saturatedCount += luma >= SATURATED_LUMA ? 1 : 0;
+      sampleCount++;
+    }
+  }
+  return {
+    meanLuma: lumaSum / sampleCount,
+    saturatedRatio: saturatedCount / sampleCount,
+    rainScore: 0,
+  };
+}
