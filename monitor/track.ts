@@ -1,0 +1,167 @@
+import type {
+  Box,
+  Detection,
+  LeadAlignment,
+  VehicleLabel,
+} from '../vision/types';
+import {computeHorizonRow, levelBox} from './cameraGeometry';
+import type {LevelBox, RoadView} from './cameraGeometry';
+import {fuseEstimates} from './math';
+import type {Estimate} from './math';
+import {
+  computeNominalRange,
+  computeScalePrior,
+  INITIAL_SHAPE,
+  measureShape,
+  measureSize,
+} from './vehicleSize';
+import {
+  correctPosition,
+  correctVelocity,
+  createVelocityFilter,
+  predictFilter,
+} from './velocityFilter';
+import type {VelocityFilter} from './velocityFilter';
+
+/** Velocity variance gained per second, in m²/s³. */
+const RANGE_ACCELERATION_DENSITY = 2;
+const LATERAL_ACCELERATION_DENSITY = 3;
+const INITIAL_RANGE_RATE: Estimate = {value: 0, variance: 15 ** 2};
+const INITIAL_LATERAL_RATE: Estimate = {value: 0, variance: 3 ** 2};
+const LATERAL_NOISE_M = 0.15;
+const SCALE_RATIO_NOISE = 0.015;
+const MIN_RANGE_M = 1;
+
+/** One vehicle over time. Its filters hold nominal lengths, so a change of scale is not a motion. */
+export interface Track {
+  id: number;
+  box: Box;
+  label: VehicleLabel;
+  labelScores: Record<VehicleLabel, number>;
+  detectionCount: number;
+  firstDetectedMs: number;
+  lastDetectedMs: number;
+  /** The latest detection or alignment. */
+  lastSeenMs: number;
+  /** The latest detection's box. */
+  levelBox: LevelBox;
+  shape: Estimate;
+  range: VelocityFilter;
+  /** From the camera's axis, positive to the right. */
+  lateral: VelocityFilter;
+  /** The logarithm of true over nominal lengths. */
+  logScale: Estimate;
+  /** What the ground plane says about logScale; null until it has been measured. */
+  groundLogScale: Estimate | null;
+}
+
+export function createTrack(
+  id: number,
+  {box, label, score}: Detection,
+  view: RoadView,
+  timestampMs: number,
+): Track {
+  const level = levelBox(box, view);
+  const size = measureSize(level);
+  const shape = fuseEstimates(INITIAL_SHAPE, measureShape(size));
+  const range = computeNominalRange(size, shape.value);
+  return {
+    id,
+    box,
+    label,
+    labelScores: {car: 0, truck: 0, motorcycle: 0, [label]: score},
+    detectionCount: 1,
+    firstDetectedMs: timestampMs,
+    lastDetectedMs: timestampMs,
+    lastSeenMs: timestampMs,
+    levelBox: level,
+    shape,
+    range: createVelocityFilter(range, INITIAL_RANGE_RATE),
+    lateral: createVelocityFilter(
+      {value: size.bearing * range.value, variance: LATERAL_NOISE_M ** 2},
+      INITIAL_LATERAL_RATE,
+    ),
+    logScale: computeScalePrior(label, shape.value),
+    groundLogScale: null,
+  };
+}
+
+export function getNominalRange(track: Track): number {
+  return Math.max(track.range.positionM, MIN_RANGE_M);
+}
+
+export function getScale(track: Track): number {
+  return Math.exp(track.logScale.value);
+}
+
+/** Returns the range from the camera. */
+export function getRange(track: Track): number {
+  return getNominalRange(track) * getScale(track);
+}
+
+/** Advances the filters, and moves the box with them and with the camera's pitch. */
+export function predictTrack(
+  track: Track,
+  view: RoadView,
+  elapsedS: number,
+  pitchShiftPx: number,
+): void {
+  const previousRangeM = getNominalRange(track);
+  predictFilter(track.range, elapsedS, RANGE_ACCELERATION_DENSITY);
+  predictFilter(track.lateral, elapsedS, LATERAL_ACCELERATION_DENSITY);
+  const rangeM = getNominalRange(track);
+
+  const {camera} = view;
+  const zoom = previousRangeM / rangeM;
+  const originXPx = view.laneCenterX * camera.widthPx;
+  const originYPx = computeHorizonRow(camera, view.pitchDeg);
+  const lateralShiftPx =
+    (camera.focalLengthPx * track.lateral.velocityMps * elapsedS) / rangeM;
+  const [left, top, right, bottom] = track.box;
+  track.box = [
+    originXPx + (left - originXPx) * zoom + lateralShiftPx,
+    originYPx + (top + pitchShiftPx - originYPx) * zoom,
+    originXPx + (right - originXPx) * zoom + lateralShiftPx,
+    originYPx + (bottom + pitchShiftPx - originYPx) * zoom,
+  ];
+}
+
+export function applyDetection(
+  track: Track,
+  {box, label, score}: Detection,
+  view: RoadView,
+  timestampMs: number,
+): void {
+  track.box = box;
+  track.detectionCount += 1;
+  track.lastDetectedMs = timestampMs;
+  track.lastSeenMs = timestampMs;
+  track.labelScores[label] += score;
+  if (track.labelScores[label] > track.labelScores[track.label]) {
+    track.label = label;
+  }
+
+  track.levelBox = levelBox(box, view);
+  const size = measureSize(track.levelBox);
+  track.shape = fuseEstimates(track.shape, measureShape(size));
+  correctPosition(track.range, computeNominalRange(size, track.shape.value));
+  correctPosition(track.lateral, {
+    value: size.bearing * getNominalRange(track),
+    variance: LATERAL_NOISE_M ** 2,
+  });
+}
+
+/** The change in image scale measures the range rate directly. */
+export function applyAlignment(
+  track: Track,
+  {box, scaleRatio, intervalMs}: LeadAlignment,
+  timestampMs: number,
+): void {
+  const rangePerIntervalMps = getNominalRange(track) / (intervalMs / 1000);
+  track.box = box;
+  track.lastSeenMs = timestampMs;
+  correctVelocity(track.range, {
+    value: (1 - scaleRatio) * rangePerIntervalMps,
+    variance: (SCALE_RATIO_NOISE * rangePerIntervalMps) ** 2,
+  });
+}

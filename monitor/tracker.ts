@@ -1,0 +1,141 @@
+import {computeIou, getBoxWidth} from '../vision/box';
+import type {Detection, FrameObservation, LeadAlignment} from '../vision/types';
+import {clipBox} from './cameraGeometry';
+import type {RoadView} from './cameraGeometry';
+import {
+  applyAlignment,
+  applyDetection,
+  createTrack,
+  predictTrack,
+} from './track';
+import type {Track} from './track';
+
+const MIN_START_SCORE = 0.5;
+/** A near vehicle scores low, so a box of this share of the crop's width starts a track at any score. */
+const NEAR_BOX_WIDTH_RATIO = 0.11;
+const MIN_MATCH_IOU = 0.25;
+/** A box seen for fewer frames may be a shadow. */
+const MIN_DETECTION_COUNT = 3;
+const MAX_UNSEEN_MS = 650;
+/** Alignment alone keeps a track for this long. */
+const MAX_UNDETECTED_MS = 1500;
+const MAX_SCALE_RATIO = 3;
+
+export interface Tracker {
+  /** Returns the confirmed tracks. */
+  update(
+    observation: FrameObservation,
+    view: RoadView,
+    elapsedS: number,
+    pitchShiftPx: number,
+  ): Track[];
+}
+
+function clipDetections(detections: Detection[], view: RoadView): Detection[] {
+  return detections.flatMap(detection => {
+    const box = clipBox(detection.box, view.visibleBox);
+    return box !== null && Number.isFinite(detection.score)
+      ? [{...detection, box}]
+      : [];
+  });
+}
+
+function isAlignmentValid(alignment: LeadAlignment, view: RoadView): boolean {
+  return (
+    clipBox(alignment.box, view.visibleBox) !== null &&
+    alignment.intervalMs >= 1 &&
+    Number.isFinite(alignment.intervalMs) &&
+    Math.abs(Math.log(alignment.scaleRatio)) < Math.log(MAX_SCALE_RATIO)
+  );
+}
+
+function canStartTrack({box, score}: Detection, view: RoadView): boolean {
+  return (
+    score >= MIN_START_SCORE ||
+    getBoxWidth(box) >= NEAR_BOX_WIDTH_RATIO * getBoxWidth(view.visibleBox)
+  );
+}
+
+/** Pairs greedily, by descending overlap. */
+function matchDetections(
+  tracks: Track[],
+  detections: Detection[],
+): Map<Detection, Track> {
+  const pairs: {track: Track; detection: Detection; iou: number}[] = [];
+  for (const track of tracks) {
+    for (const detection of detections) {
+      const iou = computeIou(track.box, detection.box);
+      if (iou >= MIN_MATCH_IOU) {
+        pairs.push({track, detection, iou});
+      }
+    }
+  }
+  pairs.sort((first, second) => second.iou - first.iou);
+
+  const matches = new Map<Detection, Track>();
+  const matchedTracks = new Set<Track>();
+  for (const {track, detection} of pairs) {
+    if (!matches.has(detection) && !matchedTracks.has(track)) {
+      matches.set(detection, track);
+      matchedTracks.add(track);
+    }
+  }
+  return matches;
+}
+
+function isCurrent(track: Track, timestampMs: number): boolean {
+  return (
+    timestampMs - track.lastSeenMs <= MAX_UNSEEN_MS &&
+    timestampMs - track.lastDetectedMs <= MAX_UNDETECTED_MS
+  );
+}
+
+export function createTracker(): Tracker {
+  let tracks: Track[] = [];
+  let nextTrackId = 1;
+
+  function addDetections(
+    detections: Detection[],
+    view: RoadView,
+    timestampMs: number,
+  ): void {
+    const matches = matchDetections(tracks, detections);
+    for (const detection of detections) {
+      const track = matches.get(detection);
+      if (track !== undefined) {
+        applyDetection(track, detection, view, timestampMs);
+      } else if (canStartTrack(detection, view)) {
+        tracks.push(createTrack(nextTrackId++, detection, view, timestampMs));
+      }
+    }
+  }
+
+  return {
+    update(
+      {timestampMs, detections, leadAlignment},
+      view,
+      elapsedS,
+      pitchShiftPx,
+    ) {
+      tracks = tracks.filter(
+        track =>
+          timestampMs >= track.lastSeenMs && isCurrent(track, timestampMs),
+      );
+      for (const track of tracks) {
+        predictTrack(track, view, elapsedS, pitchShiftPx);
+        if (
+          leadAlignment?.trackId === track.id &&
+          isAlignmentValid(leadAlignment, view)
+        ) {
+          applyAlignment(track, leadAlignment, timestampMs);
+        }
+      }
+      if (detections !== null) {
+        addDetections(clipDetections(detections, view), view, timestampMs);
+      }
+      return tracks.filter(
+        track => track.detectionCount >= MIN_DETECTION_COUNT,
+      );
+    },
+  };
+}
