@@ -1,0 +1,17 @@
+source 'https://rubygems.org'
+
+# Expo's CocoaPods scripts use Enumerable#filter_map, which macOS's Ruby 2.6 lacks.
+ruby '>= 2.7'
+
+# The excluded versions fail to build React Native.
+gem 'cocoapods', '>= 1.13', '!= 1.15.0', '!= 1.15.1'
+gem 'activesupport', '>= 6.1.7.5', '!= 7.1.0'
+gem 'xcodeproj', '< 1.26.0'
+gem 'concurrent-ruby', '< 1.3.4'
+
+# Not in the standard library from Ruby 3.4.
+gem 'bigdecimal'
+gem 'logger'
+gem 'benchmark'
+gem 'mutex_m'
+gem 'nkf'
