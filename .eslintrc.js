@@ -81,7 +81,10 @@ module.exports = {
       files: ['views/**', 'components/**'],
       rules: {'react-native/no-color-literals': 'error'},
     },
-    {files: ['platform/**'], rules: restrictImports(navigationPattern)},
+    {
+      files: ['platform/**', 'dev/preview/**', 'dev/sequence/**'],
+      rules: restrictImports(navigationPattern),
+    },
     {files: ['navigation/**'], rules: restrictImports(deviceLibraryPattern)},
     {
       files: ['monitor/**', 'vision/**'],

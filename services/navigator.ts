@@ -14,8 +14,8 @@ export type LegalDocumentId = 'safety' | 'terms' | 'privacy' | 'licenses';
 export interface ScreenProps {
   StorageError: NoProps;
   SafetyNotice: NoProps;
-  /** `onboarding` continues to vehicle setup; `cameraRequired` is a modal that closes. */
-  Permissions: {purpose: 'onboarding' | 'cameraRequired'};
+  /** `onboarding` continues to vehicle setup; the others are modals that close. */
+  Permissions: {purpose: 'onboarding' | 'cameraRequired' | 'review'};
   /** `onboarding` is a root that offers "Set up later"; the others are modals. */
   VehicleForm: {mode: 'onboarding' | 'add'} | {mode: 'edit'; vehicleId: string};
   /** A modal. Creates a vehicle from `details`, or recalibrates `vehicleId`. */

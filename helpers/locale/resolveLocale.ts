@@ -1,0 +1,65 @@
+import type {Day} from 'date-fns';
+import {LANGUAGES} from '../../i18n/languages';
+import type {Language} from '../../i18n/languages';
+import type {Settings} from '../../store/settings';
+import {LANGUAGE_CONVENTIONS, REGIONAL_CONVENTIONS} from './conventions';
+import type {Conventions} from './conventions';
+
+export interface AppLocale extends Conventions {
+  language: Language;
+  unitSystem: 'metric' | 'imperial';
+  weekStartsOn: Day;
+}
+
+function selectEnglish(locale: Intl.Locale): Language {
+  return locale.maximize().region === 'US' ? 'en-US' : 'en-GB';
+}
+
+function findLanguage(locale: Intl.Locale): Language | undefined {
+  if (locale.language === 'en') {
+    return selectEnglish(locale);
+  }
+  if (locale.language === 'zh') {
+    return locale.maximize().script === 'Hans' ? 'zh-Hans' : undefined;
+  }
+  return LANGUAGES.find(language => language === locale.language);
+}
+
+/** Returns the first supported language of deviceTags, else English. */
+function resolveDeviceLanguage(deviceTags: string[]): {
+  language: Language;
+  region: string | undefined;
+} {
+  const locales = deviceTags.map(tag => new Intl.Locale(tag));
+  const locale = locales.find(findLanguage) ?? locales[0];
+  return {
+    language: findLanguage(locale) ?? selectEnglish(locale),
+    region: locale.region,
+  };
+}
+
+export function resolveLocale(
+  deviceTags: string[],
+  settings: Pick<Settings, 'locale' | 'unitSystem'>,
+): AppLocale {
+  const device = resolveDeviceLanguage(deviceTags);
+  const override = LANGUAGES.find(language => language === settings.locale);
+  const language = override ?? device.language;
+  const overrideRegion = override && new Intl.Locale(override).region;
+
+  const region = overrideRegion ?? device.region;
+  const conventions = {
+    ...LANGUAGE_CONVENTIONS[language],
+    ...REGIONAL_CONVENTIONS[`${new Intl.Locale(language).language}-${region}`],
+  };
+
+  const unitLanguage = overrideRegion ? language : device.language;
+  const localeUnitSystem = unitLanguage === 'en-US' ? 'imperial' : 'metric';
+  return {
+    ...conventions,
+    language,
+    unitSystem:
+      settings.unitSystem === 'auto' ? localeUnitSystem : settings.unitSystem,
+    weekStartsOn: conventions.dateLocale.options?.weekStartsOn ?? 1,
+  };
+}
