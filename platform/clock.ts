@@ -1,0 +1,8 @@
+import type {Clock} from '../services/clock';
+
+export function createClock(): Clock {
+  return {
+    getMonotonicMs: () => performance.now(),
+    getEpochMs: () => Date.now(),
+  };
+}
