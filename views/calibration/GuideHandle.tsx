@@ -1,0 +1,92 @@
+import {useRef, useState} from 'react';
+import type {ReactNode} from 'react';
+import {View} from 'react-native';
+import {Gesture, GestureDetector} from 'react-native-gesture-handler';
+import {Icon} from '../../components/Icon';
+import {createStyleHook} from '../../helpers/theme/useTheme';
+
+export const HANDLE_RADIUS = 24;
+
+/** How far one screen reader action moves the handle, in points. */
+const STEP_DISTANCE = 4;
+
+// Incrementing moves a handle right or up.
+const AXES = {
+  x: {icons: ['left', 'right'], translation: 'translationX', incrementSign: 1},
+  y: {icons: ['up', 'down'], translation: 'translationY', incrementSign: -1},
+} as const;
+
+interface GuideHandleProps {
+  axis: keyof typeof AXES;
+  center: {x: number; y: number};
+  label: string;
+  valueText: string;
+  /** Receives the requested coordinate of the centre along `axis`. */
+  onMove(position: number): void;
+}
+
+/** A knob that moves along one axis, by dragging or by a screen reader's stepper actions. */
+export function GuideHandle({
+  axis,
+  center,
+  label,
+  valueText,
+  onMove,
+}: GuideHandleProps): ReactNode {
+  const styles = useStyles();
+  const {icons, translation, incrementSign} = AXES[axis];
+  const [isPressed, setIsPressed] = useState(false);
+  const startPosition = useRef(0);
+  const pan = Gesture.Pan()
+    .withTestId(`guide-pan-${axis}`)
+    .runOnJS(true)
+    .minDistance(0)
+    .onBegin(() => {
+      startPosition.current = center[axis];
+      setIsPressed(true);
+    })
+    .onUpdate(event => onMove(startPosition.current + event[translation]))
+    .onFinalize(() => setIsPressed(false));
+  return (
+    <GestureDetector gesture={pan}>
+      <View
+        accessible
+        role="slider"
+        aria-label={label}
+        aria-valuetext={valueText}
+        accessibilityActions={[{name: 'increment'}, {name: 'decrement'}]}
+        onAccessibilityAction={({nativeEvent}) => {
+          const sign =
+            nativeEvent.actionName === 'increment'
+              ? incrementSign
+              : -incrementSign;
+          onMove(center[axis] + sign * STEP_DISTANCE);
+        }}
+        style={[
+          styles.handle,
+          axis === 'x' && styles.horizontal,
+          isPressed && styles.pressed,
+          {left: center.x - HANDLE_RADIUS, top: center.y - HANDLE_RADIUS},
+        ]}>
+        {icons.map(icon => (
+          <Icon key={icon} name={icon} size={16} color="textInverse" />
+        ))}
+      </View>
+    </GestureDetector>
+  );
+}
+
+const useStyles = createStyleHook(({colors}) => ({
+  handle: {
+    position: 'absolute',
+    width: 2 * HANDLE_RADIUS,
+    height: 2 * HANDLE_RADIUS,
+    borderRadius: HANDLE_RADIUS,
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: colors.text,
+    boxShadow: `0 2px 10px ${colors.scrim}`,
+  },
+  horizontal: {flexDirection: 'row'},
+  pressed: {transform: [{scale: 1.15}]},
+}));

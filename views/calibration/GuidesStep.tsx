@@ -1,0 +1,130 @@
+import {useState} from 'react';
+import type {ReactNode} from 'react';
+import {useIntl} from 'react-intl';
+import {Button} from '../../components/Button';
+import {useFormatters} from '../../helpers/locale/useFormatters';
+import {interpolate} from '../../monitor/math';
+import type {CameraIntrinsics} from '../../vision/types';
+import {
+  createGuideGeometry,
+  DEFAULT_GUIDES,
+  NO_HOOD_LINE_Y,
+} from './guideGeometry';
+import type {Guides} from './guideGeometry';
+import {GuideHandle, HANDLE_RADIUS} from './GuideHandle';
+import {GuideLines} from './GuideLines';
+import {messages} from './messages';
+import {NoHoodCheckbox} from './NoHoodCheckbox';
+import {StepLayout} from './StepLayout';
+import {useAnnouncement} from './useAnnouncement';
+import {useCalibrationLayout} from './useCalibrationLayout';
+import type {Attitude} from './useLevelCheck';
+import {useMountChange} from './useMountChange';
+
+/** With the lane guide left of this, the panel moves to the right to uncover it. */
+const PANEL_SWAP_LANE_X = 0.47;
+const HOOD_HANDLE_INSET = 44;
+/** The lane handle's position from the horizon (0) to the hood (1). */
+const LANE_HANDLE_RATIO = 0.62;
+
+interface GuidesStepProps {
+  intrinsics: CameraIntrinsics;
+  attitude: Attitude;
+  initialGuides: Guides;
+  onConfirm(guides: Guides): void;
+  onMountChange(): void;
+  onClose(): void;
+}
+
+/** The hood and lane step. */
+export function GuidesStep({
+  intrinsics,
+  attitude,
+  initialGuides,
+  onConfirm,
+  onMountChange,
+  onClose,
+}: GuidesStepProps): ReactNode {
+  const {formatMessage} = useIntl();
+  const {formatPercent} = useFormatters();
+  const layout = useCalibrationLayout();
+  const [hoodLineY, setHoodLineY] = useState(initialGuides.hoodLineY);
+  const [laneCenterX, setLaneCenterX] = useState(initialGuides.laneCenterX);
+  useMountChange(attitude, onMountChange);
+  useAnnouncement(formatMessage(messages.guidesTitle));
+
+  const maxHoodY = layout.height - layout.verticalMargin - HANDLE_RADIUS;
+  const geometry = createGuideGeometry(
+    intrinsics,
+    attitude.pitchDeg,
+    layout,
+    maxHoodY,
+  );
+  const {horizonY} = geometry;
+  const hasHood = hoodLineY !== NO_HOOD_LINE_Y;
+  const hoodY = geometry.getHoodY(hoodLineY);
+  // The stored fraction may lie outside this view; what the user confirms is the drawn line.
+  const shownHoodLineY = hasHood ? geometry.toHoodLineY(hoodY) : NO_HOOD_LINE_Y;
+  const laneX = geometry.getLaneX(laneCenterX);
+  const isMirrored = laneCenterX < PANEL_SWAP_LANE_X;
+  const hoodHandleInset = layout.sideMargin + HOOD_HANDLE_INSET;
+
+  return (
+    <>
+      <GuideLines
+        laneX={laneX}
+        horizonY={horizonY}
+        hoodY={hasHood ? hoodY : null}
+      />
+      <StepLayout
+        stepNumber={2}
+        title={formatMessage(messages.guidesTitle)}
+        description={formatMessage(
+          hasHood ? messages.guidesDescription : messages.laneDescription,
+        )}
+        status={
+          <NoHoodCheckbox
+            isChecked={!hasHood}
+            onChange={isChecked =>
+              setHoodLineY(
+                isChecked ? NO_HOOD_LINE_Y : DEFAULT_GUIDES.hoodLineY,
+              )
+            }
+          />
+        }
+        footer={
+          <Button
+            label={formatMessage(messages.confirm)}
+            size="small"
+            onPress={() => onConfirm({hoodLineY: shownHoodLineY, laneCenterX})}
+          />
+        }
+        isMirrored={isMirrored}
+        onClose={onClose}
+      />
+      {hasHood && (
+        <GuideHandle
+          axis="y"
+          center={{
+            x: isMirrored ? hoodHandleInset : layout.width - hoodHandleInset,
+            y: hoodY,
+          }}
+          label={formatMessage(messages.hoodLine)}
+          valueText={formatMessage(messages.hoodLineValue, {
+            percent: formatPercent(1 - hoodY / layout.height),
+          })}
+          onMove={viewY => setHoodLineY(geometry.toHoodLineY(viewY))}
+        />
+      )}
+      <GuideHandle
+        axis="x"
+        center={{x: laneX, y: interpolate(horizonY, hoodY, LANE_HANDLE_RATIO)}}
+        label={formatMessage(messages.laneGuide)}
+        valueText={formatMessage(messages.laneGuideValue, {
+          percent: formatPercent(laneX / layout.width),
+        })}
+        onMove={viewX => setLaneCenterX(geometry.toLaneCenterX(viewX))}
+      />
+    </>
+  );
+}
