@@ -44,8 +44,13 @@ const reactPattern = {
   message: 'monitor/ and vision/ are pure TypeScript.',
 };
 
+const uiLibRootPath = {
+  name: 'react-native-ui-lib',
+  message: 'Import one component: the root needs unlinked native modules.',
+};
+
 const restrictImports = (...patterns) => ({
-  'no-restricted-imports': ['error', {patterns}],
+  'no-restricted-imports': ['error', {paths: [uiLibRootPath], patterns}],
 });
 
 module.exports = {

@@ -19,6 +19,7 @@ export const DEFAULT_OPTIONS: Options = {
     push: AFTER_RENDER,
     showModal: AFTER_RENDER,
   },
+  layout: {orientation: ['portrait']},
   topBar: {elevation: 0, noBorder: true},
 };
 
