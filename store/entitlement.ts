@@ -28,11 +28,16 @@ function hasExpired({expiresAt}: Entitlement, nowMs: number): boolean {
   return expiresAt !== null && Date.parse(expiresAt) <= nowMs;
 }
 
-export function receiveEntitlement(entitlement: Entitlement): Thunk {
-  return (dispatch, _getState, {clock}) => {
+/** After a lapse productId still names the product that ended. */
+export function receiveEntitlement(
+  entitlement: Entitlement,
+): Thunk<void, EntitlementRoot> {
+  return (dispatch, getState, {clock}) => {
+    const productId =
+      entitlement.productId ?? selectEntitlement(getState()).productId;
     const premium =
       entitlement.premium && !hasExpired(entitlement, clock.getEpochMs());
-    dispatch(setEntitlement({...entitlement, premium}));
+    dispatch(setEntitlement({...entitlement, premium, productId}));
   };
 }
 
@@ -55,7 +60,7 @@ export function refreshEntitlement(): Thunk<Promise<void>, EntitlementRoot> {
 /** Unlocks whenever the purchase completes, even after the caller's timeout. Rejects on failure. */
 export function purchaseProduct(
   productId: string,
-): Thunk<Promise<PurchaseResult>> {
+): Thunk<Promise<PurchaseResult>, EntitlementRoot> {
   return async (dispatch, _getState, {billing}) => {
     const result = await billing.purchase(productId);
     if ('entitlement' in result) {

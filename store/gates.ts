@@ -15,6 +15,11 @@ export function selectIsPremium(state: PremiumRoot): boolean {
   );
 }
 
+/** True after an expiry or a refund, until the next purchase. */
+export function selectHasPremiumEnded(state: PremiumRoot): boolean {
+  return !selectIsPremium(state) && state.entitlement.productId !== null;
+}
+
 export function selectCanAddVehicle(
   state: PremiumRoot & VehiclesRoot,
 ): boolean {

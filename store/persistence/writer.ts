@@ -30,7 +30,6 @@ export function createStateWriter(
 
   async function writeChangedKeys(): Promise<void> {
     const newestData = splitState(newestState);
-    // Emptied shards go first, so that a drive restored into another shard is never stored twice.
     const obsoleteKeys = [...writtenData.keys()].filter(
       key => !newestData.has(key),
     );

@@ -1,0 +1,65 @@
+import type {ReactNode} from 'react';
+import {useIntl} from 'react-intl';
+import {StyleSheet, View} from 'react-native';
+import {Card} from '../../components/Card';
+import {CompactHistogram} from '../../components/charts/Histogram';
+import {
+  MedianGap,
+  useDescribeMedianGap,
+} from '../../components/charts/MedianGap';
+import {Icon} from '../../components/Icon';
+import {Text} from '../../components/Text';
+import {Touchable} from '../../components/Touchable';
+import {useFormatters} from '../../helpers/locale/useFormatters';
+import {SCREEN_MARGIN} from '../../helpers/theme/metrics';
+import {useForegroundEpochMs} from '../../helpers/useForegroundEpochMs';
+import {useNavigator} from '../../services/context';
+import type {Drive} from '../../store/drives';
+import {messages} from './messages';
+
+export function LastDriveCard({drive}: {drive: Drive}): ReactNode {
+  const {formatMessage} = useIntl();
+  const {formatDateTime, formatDuration} = useFormatters();
+  const describeMedianGap = useDescribeMedianGap();
+  const navigator = useNavigator();
+  // Renders again after the background, where "Today" can become "Yesterday".
+  useForegroundEpochMs();
+  const title = formatMessage(messages.lastDrive, {
+    date: formatDateTime(drive.startedAt),
+  });
+  const duration = formatDuration(drive.durationS)
+    .map(part => part.text)
+    .join(' ');
+  return (
+    <Touchable
+      aria-label={`${title}, ${describeMedianGap(drive.medianGapS)}`}
+      onPress={() =>
+        navigator.push({name: 'Summary', props: {driveId: drive.id}})
+      }>
+      <Card aria-hidden style={styles.card}>
+        <View style={styles.header}>
+          <Text variant="label" color="textMuted" style={styles.title}>
+            {title}
+          </Text>
+          <Icon name="right" size={14} color="textMuted" />
+        </View>
+        <MedianGap medianGapS={drive.medianGapS} />
+        {drive.measuredS > 0 && (
+          <>
+            <Text fontSize={15} color="textMuted" style={styles.caption}>
+              {formatMessage(messages.medianGapOver, {duration})}
+            </Text>
+            <CompactHistogram drive={drive} />
+          </>
+        )}
+      </Card>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {padding: SCREEN_MARGIN},
+  header: {flexDirection: 'row', alignItems: 'center', gap: 8, marginBottom: 6},
+  title: {flex: 1},
+  caption: {marginTop: -6, marginBottom: 16},
+});

@@ -1,0 +1,15 @@
+import {defineScopedMessages} from '../../helpers/locale/defineScopedMessages';
+
+export const messages = defineScopedMessages('storageError', {
+  title: 'Couldn’t open your data',
+  unreadable:
+    'Gapline couldn’t read your vehicles, drives and settings. Nothing has been changed or deleted.',
+  corrupt:
+    'Part of what Gapline saved on this phone is damaged. Nothing has been changed or deleted.',
+  retryFailed: 'That didn’t work. Restart your phone, then open Gapline again.',
+  skip: 'Continue without it',
+  skipTitle: 'Continue without the damaged data?',
+  skipMessage:
+    'Some drives, vehicles or settings will be missing. Everything else stays as it is.',
+  skipConfirm: 'Continue',
+});

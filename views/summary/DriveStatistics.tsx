@@ -1,0 +1,112 @@
+import type {ReactNode} from 'react';
+import {useIntl} from 'react-intl';
+import {View} from 'react-native';
+import {Card} from '../../components/Card';
+import {Figure} from '../../components/Figure';
+import {Text} from '../../components/Text';
+import type {Quantity} from '../../helpers/locale/quantityFormatters';
+import {useFormatters} from '../../helpers/locale/useFormatters';
+import {CARD_GAP} from '../../helpers/theme/metrics';
+import {createStyleHook} from '../../helpers/theme/useTheme';
+import {computeBelowThresholdRatio, computeCoverage} from '../../store/drives';
+import type {Drive} from '../../store/drives';
+import {messages} from './messages';
+
+type TileFigure = Omit<Quantity, 'text'>;
+
+interface TileProps {
+  label: string;
+  spokenLabel?: string;
+  figures: TileFigure[];
+}
+
+function Tile({label, spokenLabel = label, figures}: TileProps): ReactNode {
+  const styles = useStyles();
+  const spokenValue = figures.map(figure => figure.spokenText).join(' ');
+  return (
+    <Card
+      accessible
+      role="group"
+      aria-label={`${spokenLabel}: ${spokenValue}`}
+      style={styles.tile}>
+      <Text variant="label" color="textMuted">
+        {label}
+      </Text>
+      <View style={styles.figures}>
+        {figures.map(({value, unit}) => (
+          <Figure key={unit} value={value} unit={unit} />
+        ))}
+      </View>
+    </Card>
+  );
+}
+
+function BelowThresholdTile({drive}: {drive: Drive}): ReactNode {
+  const {formatMessage} = useIntl();
+  const formatters = useFormatters();
+  const threshold = formatters.formatGap(drive.thresholdS);
+  const percent = formatters.formatPercent(computeBelowThresholdRatio(drive));
+  const spokenDuration = formatters
+    .formatDuration(drive.belowThresholdS)
+    .map(part => part.spokenText)
+    .join(' ');
+  return (
+    <Tile
+      label={formatMessage(messages.belowThreshold, {gap: threshold.text})}
+      spokenLabel={formatMessage(messages.belowThreshold, {
+        gap: threshold.spokenText,
+      })}
+      figures={[
+        {
+          value: formatters.formatMinutesAndSeconds(drive.belowThresholdS),
+          unit: percent,
+          spokenText: `${spokenDuration}, ${percent}`,
+        },
+      ]}
+    />
+  );
+}
+
+export function DriveStatistics({drive}: {drive: Drive}): ReactNode {
+  const {formatMessage} = useIntl();
+  const {formatDuration, formatPercent, formatTripDistance} = useFormatters();
+  const styles = useStyles();
+  const coverage = formatPercent(computeCoverage(drive));
+  return (
+    <>
+      <View style={styles.row}>
+        <BelowThresholdTile drive={drive} />
+        <Tile
+          label={formatMessage(messages.coverage)}
+          figures={[{value: coverage, unit: '', spokenText: coverage}]}
+        />
+      </View>
+      <View style={styles.row}>
+        <Tile
+          label={formatMessage(messages.duration)}
+          figures={formatDuration(drive.durationS)}
+        />
+        <Tile
+          label={formatMessage(messages.distance)}
+          figures={[formatTripDistance(drive.distanceDrivenM)]}
+        />
+      </View>
+      <Text variant="caption" color="textMuted" style={styles.note}>
+        {formatMessage(messages.coverageNote)}
+      </Text>
+    </>
+  );
+}
+
+const useStyles = createStyleHook(({isLargeText}) => ({
+  row: {flexDirection: 'row', flexWrap: 'wrap', gap: CARD_GAP},
+  tile: {
+    flexGrow: 1,
+    flexBasis: isLargeText ? '100%' : '40%',
+    justifyContent: 'space-between',
+    gap: 4,
+    paddingRight: 8,
+  },
+  figures: {flexDirection: 'row', flexWrap: 'wrap', columnGap: 6},
+  note: {paddingHorizontal: 4},
+}));
