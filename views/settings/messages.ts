@@ -1,0 +1,30 @@
+import {defineScopedMessages} from '../../helpers/locale/defineScopedMessages';
+
+export const messages = defineScopedMessages('settings', {
+  title: 'Settings',
+  threshold: 'Following gap',
+  thresholdDetail: 'Amber below {threshold}, red below {shortGap}',
+  colorBlindThresholdDetail:
+    'Orange below {threshold}, magenta below {shortGap}',
+  decreaseThreshold: 'Shorten following gap',
+  increaseThreshold: 'Lengthen following gap',
+  alerts: 'Alerts',
+  sound: 'Sound',
+  alertStyle: 'Alert style',
+  tone: 'Tone',
+  voice: 'Voice',
+  display: 'Display',
+  defaultView: 'Default view',
+  cameraView: 'Camera',
+  roadView: 'Road',
+  largeReadout: 'Large readout',
+  highContrast: 'High contrast',
+  cbPalette: 'Color-blind palette',
+  general: 'General',
+  noVehicle: 'None',
+  permissions: 'Permissions',
+  purchases: 'Purchases',
+  premium: 'Premium',
+  premiumUnlocked: 'Unlocked',
+  restorePurchases: 'Restore purchases',
+});

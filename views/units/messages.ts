@@ -1,0 +1,10 @@
+import {defineScopedMessages} from '../../helpers/locale/defineScopedMessages';
+
+export const messages = defineScopedMessages('units', {
+  title: 'Units',
+  auto: 'Automatic',
+  metric: 'km/h and m',
+  imperial: 'mph and ft',
+  automaticDetail: 'Follows your language and region: {units}',
+  footnote: 'The gap is always shown in seconds.',
+});
