@@ -78,7 +78,7 @@ export function Histogram({drive}: HistogramProps): ReactNode {
 
   function renderChart(width: number): ReactNode {
     const thresholdX = computeGapX(thresholdS, width) - BAR_SPACING / 2;
-    const isLabelBefore = thresholdX > width / 2;
+    const isLabelBefore = thresholdS >= LAST_BIN_START_S / 2;
     return (
       <>
         <View style={{marginTop: barsTop}}>

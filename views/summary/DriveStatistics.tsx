@@ -67,19 +67,29 @@ function BelowThresholdTile({drive}: {drive: Drive}): ReactNode {
   );
 }
 
+function CoverageTile({drive}: {drive: Drive}): ReactNode {
+  const {formatMessage} = useIntl();
+  const percent = useFormatters().formatPercent(computeCoverage(drive));
+  // Where the sign precedes the number, as in Turkish, it stays in the value.
+  const value = percent.replace(/\s?%$/, '');
+  const unit = value === percent ? '' : '%';
+  return (
+    <Tile
+      label={formatMessage(messages.coverage)}
+      figures={[{value, unit, spokenText: percent}]}
+    />
+  );
+}
+
 export function DriveStatistics({drive}: {drive: Drive}): ReactNode {
   const {formatMessage} = useIntl();
-  const {formatDuration, formatPercent, formatTripDistance} = useFormatters();
+  const {formatDuration, formatTripDistance} = useFormatters();
   const styles = useStyles();
-  const coverage = formatPercent(computeCoverage(drive));
   return (
     <>
       <View style={styles.row}>
         <BelowThresholdTile drive={drive} />
-        <Tile
-          label={formatMessage(messages.coverage)}
-          figures={[{value: coverage, unit: '', spokenText: coverage}]}
-        />
+        <CoverageTile drive={drive} />
       </View>
       <View style={styles.row}>
         <Tile

@@ -10,7 +10,7 @@ export const messages = defineScopedMessages('summary', {
   coverage: 'Measured reliably',
   duration: 'Duration',
   distance: 'Distance',
-  coverageNote: 'An empty road and slow traffic also count as not measured.',
+  coverageNote: 'Empty roads and slow traffic count as not measured.',
   awayTitle: 'Stopped automatically',
   awayDetails:
     'Gapline was in the background for more than {minutes} minutes, so the drive was saved.',
