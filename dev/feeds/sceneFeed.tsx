@@ -9,7 +9,8 @@ import type {Clock} from '../../services/clock';
 import type {MotionService} from '../../services/motion';
 import type {SpeedService} from '../../services/speed';
 import type {Unsubscribe} from '../../services/subscription';
-import type {FrameConfig, FrameObservation} from '../../vision/types';
+import type {FrameObservation} from '../../vision/types';
+import {INITIAL_FRAME_CONFIG, isFrameDue} from '../simulation/frameSchedule';
 import type {Scene, SceneState} from '../simulation/scene';
 import {
   simulateMotion,
@@ -57,7 +58,7 @@ export function createSceneFeed(
   const failures = createEmitter<CameraFailure>();
   let scene = initialScene;
   let startMs = clock.getMonotonicMs();
-  let frameConfig: FrameConfig | null = null;
+  let frameConfig = INITIAL_FRAME_CONFIG;
   let lastFrameMs = -Infinity;
 
   function restartScene(): void {
@@ -70,13 +71,11 @@ export function createSceneFeed(
 
   function emitFrameIfDue(state: SceneState): void {
     const nowMs = clock.getMonotonicMs();
-    const intervalMs = frameConfig ? 1000 / frameConfig.frameRateHz : 0;
-    // Half a tick of tolerance keeps timer jitter from skipping a frame.
-    if (nowMs - lastFrameMs < intervalMs - FRAME_TICK_MS / 2) {
+    if (!isFrameDue(nowMs - lastFrameMs, frameConfig)) {
       return;
     }
     const observation = simulateObservation(state, nowMs, {
-      horizonRowPx: frameConfig?.horizonRowPx,
+      config: frameConfig,
     });
     if (observation) {
       lastFrameMs = nowMs;
@@ -86,7 +85,12 @@ export function createSceneFeed(
 
   function CameraPreview({isActive}: CameraPreviewProps) {
     const [picture, setPicture] = useState<LayerProps | null>(null);
-    useEffect(restartScene, []);
+    useEffect(() => {
+      restartScene();
+      return () => {
+        frameConfig = INITIAL_FRAME_CONFIG;
+      };
+    }, []);
     useEffect(() => {
       if (!isActive) {
         return undefined;

@@ -1,3 +1,5 @@
+import {interpolate} from '../../monitor/math';
+
 export type Keyframe = readonly [timeS: number, value: number];
 
 /** Interpolates linearly between `keyframes`, sorted by time, and holds the end values. */
@@ -15,5 +17,5 @@ export function interpolateKeyframes(
   const [startS, startValue] = keyframes[endIndex - 1];
   const [endS, endValue] = keyframes[endIndex];
   const progress = (timeS - startS) / (endS - startS);
-  return startValue + progress * (endValue - startValue);
+  return interpolate(startValue, endValue, progress);
 }

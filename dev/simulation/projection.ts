@@ -1,11 +1,11 @@
+import {LEARNING_DURATION_S} from '../../monitor/heightLearner';
+import {toRadians} from '../../monitor/math';
 import type {Calibration} from '../../monitor/types';
 import type {Box, CameraIntrinsics} from '../../vision/types';
 import {DEFAULT_MOUNT} from './scene';
 import type {Mount, SceneState, SceneVehicle} from './scene';
 
 const BUMPER_OFFSET_M = 1.5;
-const LEARNED_DURATION_S = 30;
-const RADIANS_PER_DEGREE = Math.PI / 180;
 
 export const SCENE_CAMERA: CameraIntrinsics = {
   widthPx: 1280,
@@ -31,7 +31,7 @@ export interface ImagePoint {
 
 /** Returns the image row of a direction `depressionDeg` below the horizon, at the centre column. */
 export function getRowPx(mount: Mount, depressionDeg: number): number {
-  const angleRad = (mount.pitchDeg + depressionDeg) * RADIANS_PER_DEGREE;
+  const angleRad = toRadians(mount.pitchDeg + depressionDeg);
   return (
     SCENE_CAMERA.principalYPx + SCENE_CAMERA.focalLengthPx * Math.tan(angleRad)
   );
@@ -52,7 +52,7 @@ export function createCalibration(mount: Mount): Calibration {
     rollDeg: mount.rollDeg,
     hoodLineY: getHoodRowPx(mount) / SCENE_CAMERA.heightPx,
     laneCenterX: SCENE_CAMERA.principalXPx / SCENE_CAMERA.widthPx,
-    learnedDurationS: LEARNED_DURATION_S,
+    learnedDurationS: LEARNING_DURATION_S,
   };
 }
 
@@ -62,14 +62,13 @@ function getLaneShiftM(state: SceneState, rangeM: number): number {
   if (state.speedMps === 0) {
     return 0;
   }
-  const curvaturePerM =
-    (state.yawRateDegPerS * RADIANS_PER_DEGREE) / state.speedMps;
+  const curvaturePerM = toRadians(state.yawRateDegPerS) / state.speedMps;
   return (-curvaturePerM * rangeM ** 2) / 2;
 }
 
 export function projectPoint(state: SceneState, point: RoadPoint): ImagePoint {
-  const pitchRad = state.mount.pitchDeg * RADIANS_PER_DEGREE;
-  const rollRad = state.mount.rollDeg * RADIANS_PER_DEGREE;
+  const pitchRad = toRadians(state.mount.pitchDeg);
+  const rollRad = toRadians(state.mount.rollDeg);
   const rightM = point.lateralM + getLaneShiftM(state, point.rangeM);
   const dropM = state.mount.heightM - point.heightM;
   const downM = dropM * Math.cos(pitchRad) + point.rangeM * Math.sin(pitchRad);

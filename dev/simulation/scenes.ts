@@ -47,7 +47,7 @@ function createParkedScene(rollDeg: number): Scene {
     createSceneState({
       speedMps: 0,
       mount: {...DEFAULT_MOUNT, rollDeg},
-      vehicles: [createVehicle(20, {lateralOffsetM: LANE_WIDTH_M})],
+      vehicles: [createVehicle(26)],
     });
 }
 

@@ -1,28 +1,24 @@
 import type {MotionReading} from '../../monitor/types';
-import type {Box, Detection, FrameObservation} from '../../vision/types';
+import {clipBox} from '../../vision/box';
+import {computeCrop} from '../../vision/crop';
+import type {
+  Box,
+  Detection,
+  FrameConfig,
+  FrameObservation,
+} from '../../vision/types';
+import {INITIAL_FRAME_CONFIG} from './frameSchedule';
 import type {DetectorNoise} from './noise';
 import {getHoodRowPx, projectVehicle, SCENE_CAMERA} from './projection';
 import type {SceneState} from './scene';
 
-const CROP_HEIGHT_PX = 384;
-const CROP_RATIO_ABOVE_HORIZON = 0.4;
 const DETECTION_SCORE = 0.8;
 const MIN_DETECTED_SIZE_PX = 10;
 const MAX_OCCLUDED_RATIO = 0.6;
 
 export interface ObservationOptions {
-  /** As in FrameConfig. */
-  horizonRowPx?: number | null;
+  config?: FrameConfig;
   noise?: DetectorNoise;
-}
-
-function intersectBoxes(first: Box, second: Box): Box {
-  return [
-    Math.max(first[0], second[0]),
-    Math.max(first[1], second[1]),
-    Math.min(first[2], second[2]),
-    Math.min(first[3], second[3]),
-  ];
 }
 
 function getArea([left, top, right, bottom]: Box): number {
@@ -36,17 +32,8 @@ function isLargeEnough([left, top, right, bottom]: Box): boolean {
 function isOccluded(box: Box, nearerDetections: Detection[]): boolean {
   return nearerDetections.some(
     nearer =>
-      getArea(intersectBoxes(box, nearer.box)) >
-      MAX_OCCLUDED_RATIO * getArea(box),
+      getArea(clipBox(box, nearer.box)) > MAX_OCCLUDED_RATIO * getArea(box),
   );
-}
-
-function getCropBox(horizonRowPx: number): Box {
-  const topPx = Math.min(
-    Math.max(0, horizonRowPx - CROP_RATIO_ABOVE_HORIZON * CROP_HEIGHT_PX),
-    SCENE_CAMERA.heightPx - CROP_HEIGHT_PX,
-  );
-  return [0, topPx, SCENE_CAMERA.widthPx, topPx + CROP_HEIGHT_PX];
 }
 
 function detectVehicles(state: SceneState): Detection[] {
@@ -65,13 +52,21 @@ function detectVehicles(state: SceneState): Detection[] {
 export function simulateObservation(
   state: SceneState,
   timestampMs: number,
-  {horizonRowPx, noise}: ObservationOptions = {},
+  {config = INITIAL_FRAME_CONFIG, noise}: ObservationOptions = {},
 ): FrameObservation | null {
   if (!state.hasFrames) {
     return null;
   }
-  const cropBox = getCropBox(horizonRowPx ?? SCENE_CAMERA.principalYPx);
-  const visibleBox = intersectBoxes(cropBox, [
+  const {box: cropBox} = computeCrop(
+    {
+      timestampMs,
+      camera: SCENE_CAMERA,
+      sourceWidthPx: SCENE_CAMERA.widthPx,
+      config,
+    },
+    null,
+  );
+  const visibleBox = clipBox(cropBox, [
     0,
     0,
     SCENE_CAMERA.widthPx,
@@ -81,7 +76,7 @@ export function simulateObservation(
   const detections = (noise ? noise(exactDetections) : exactDetections)
     .map(detection => ({
       ...detection,
-      box: intersectBoxes(detection.box, visibleBox),
+      box: clipBox(detection.box, visibleBox),
     }))
     .filter(({box}) => isLargeEnough(box));
   return {
