@@ -4,8 +4,9 @@ import {View} from 'react-native';
 import {Gesture, GestureDetector} from 'react-native-gesture-handler';
 import {Icon} from '../../components/Icon';
 import {createStyleHook} from '../../helpers/theme/useTheme';
+import {useCalibrationLayout} from './useCalibrationLayout';
 
-export const HANDLE_RADIUS = 24;
+const HANDLE_RADIUS = 24;
 
 /** How far one screen reader action moves the handle, in points. */
 const STEP_DISTANCE = 4;
@@ -35,6 +36,12 @@ export function GuideHandle({
 }: GuideHandleProps): ReactNode {
   const styles = useStyles();
   const {icons, translation, incrementSign} = AXES[axis];
+  const {height, verticalMargin} = useCalibrationLayout();
+  // The knob stays above the home bar while its line goes on to the edge.
+  const top = Math.min(
+    center.y - HANDLE_RADIUS,
+    height - verticalMargin - 2 * HANDLE_RADIUS,
+  );
   const [isPressed, setIsPressed] = useState(false);
   const startPosition = useRef(0);
   const pan = Gesture.Pan()
@@ -66,7 +73,7 @@ export function GuideHandle({
           styles.handle,
           axis === 'x' && styles.horizontal,
           isPressed && styles.pressed,
-          {left: center.x - HANDLE_RADIUS, top: center.y - HANDLE_RADIUS},
+          {left: center.x - HANDLE_RADIUS, top},
         ]}>
         {icons.map(icon => (
           <Icon key={icon} name={icon} size={16} color="textInverse" />

@@ -11,7 +11,7 @@ import {
   NO_HOOD_LINE_Y,
 } from './guideGeometry';
 import type {Guides} from './guideGeometry';
-import {GuideHandle, HANDLE_RADIUS} from './GuideHandle';
+import {GuideHandle} from './GuideHandle';
 import {GuideLines} from './GuideLines';
 import {messages} from './messages';
 import {NoHoodCheckbox} from './NoHoodCheckbox';
@@ -53,13 +53,7 @@ export function GuidesStep({
   useMountChange(attitude, onMountChange);
   useAnnouncement(formatMessage(messages.guidesTitle));
 
-  const maxHoodY = layout.height - layout.verticalMargin - HANDLE_RADIUS;
-  const geometry = createGuideGeometry(
-    intrinsics,
-    attitude.pitchDeg,
-    layout,
-    maxHoodY,
-  );
+  const geometry = createGuideGeometry(intrinsics, attitude.pitchDeg, layout);
   const {horizonY} = geometry;
   const hasHood = hoodLineY !== NO_HOOD_LINE_Y;
   const hoodY = geometry.getHoodY(hoodLineY);
@@ -78,26 +72,30 @@ export function GuidesStep({
       />
       <StepLayout
         stepNumber={2}
-        title={formatMessage(messages.guidesTitle)}
+        title={formatMessage(
+          hasHood ? messages.guidesTitle : messages.laneTitle,
+        )}
         description={formatMessage(
           hasHood ? messages.guidesDescription : messages.laneDescription,
         )}
-        status={
-          <NoHoodCheckbox
-            isChecked={!hasHood}
-            onChange={isChecked =>
-              setHoodLineY(
-                isChecked ? NO_HOOD_LINE_Y : DEFAULT_GUIDES.hoodLineY,
-              )
-            }
-          />
-        }
         footer={
-          <Button
-            label={formatMessage(messages.confirm)}
-            size="small"
-            onPress={() => onConfirm({hoodLineY: shownHoodLineY, laneCenterX})}
-          />
+          <>
+            <NoHoodCheckbox
+              isChecked={!hasHood}
+              onChange={isChecked =>
+                setHoodLineY(
+                  isChecked ? NO_HOOD_LINE_Y : DEFAULT_GUIDES.hoodLineY,
+                )
+              }
+            />
+            <Button
+              label={formatMessage(messages.confirm)}
+              size="small"
+              onPress={() =>
+                onConfirm({hoodLineY: shownHoodLineY, laneCenterX})
+              }
+            />
+          </>
         }
         isMirrored={isMirrored}
         onClose={onClose}

@@ -3,7 +3,9 @@ import type {ReactNode} from 'react';
 import {useIntl} from 'react-intl';
 import {View} from 'react-native';
 import {Button} from '../../components/Button';
+import {IconTile} from '../../components/IconTile';
 import {messages as commonMessages} from '../../components/messages';
+import {Text} from '../../components/Text';
 import {useFormatters} from '../../helpers/locale/useFormatters';
 import {createStyleHook} from '../../helpers/theme/useTheme';
 import type {PermissionState} from '../../helpers/usePermissionStatus';
@@ -106,18 +108,27 @@ export function LearnStep({
           />
         }
         onClose={onFinish}>
-        {hasLocation && (
-          <LearningDial
-            learnedDurationS={(progress ?? vehicle)?.learnedDurationS ?? 0}
-            isPaused={statusName !== 'learning'}
-          />
+        {hasLocation ? (
+          <>
+            <LearningDial
+              learnedDurationS={(progress ?? vehicle)?.learnedDurationS ?? 0}
+              isPaused={statusName !== 'learning'}
+            />
+            <View style={styles.status}>
+              {!isComplete && (
+                <StatusLine icon={icon} color={color} text={statusText} />
+              )}
+            </View>
+          </>
+        ) : (
+          <View style={styles.locationPrompt}>
+            <IconTile name={icon} color={color} />
+            <Text variant="bodyStrong" maxFontScale={1.4} isCentered>
+              {statusText}
+            </Text>
+            <PermissionButton name="location" {...permission} />
+          </View>
         )}
-        <View style={styles.status}>
-          {!isComplete && (
-            <StatusLine icon={icon} color={color} text={statusText} />
-          )}
-          {!hasLocation && <PermissionButton name="location" {...permission} />}
-        </View>
       </StepLayout>
     </>
   );
@@ -128,9 +139,14 @@ const useStyles = createStyleHook(({colors}) => ({
   // The height stays the same while the text changes, so the dial does not move.
   status: {
     minHeight: 60,
-    gap: 16,
     paddingTop: 16,
     paddingHorizontal: 20,
     marginBottom: -36,
+  },
+  locationPrompt: {
+    alignItems: 'center',
+    gap: 14,
+    maxWidth: 300,
+    paddingHorizontal: 20,
   },
 }));

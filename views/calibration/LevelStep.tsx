@@ -18,8 +18,8 @@ import type {Attitude, LevelReading} from './useLevelCheck';
 const CORRECTIONS = {
   rightSideDown: {icon: 'undo', message: messages.turnLeft},
   leftSideDown: {icon: 'redo', message: messages.turnRight},
-  aimedTooHigh: {icon: 'arrow-down', message: messages.tiltDown},
-  aimedTooLow: {icon: 'arrow-up', message: messages.tiltUp},
+  aimedTooHigh: {icon: 'arrow-down', message: messages.aimLower},
+  aimedTooLow: {icon: 'arrow-up', message: messages.aimHigher},
 } satisfies Record<string, {icon: IconName; message: Message}>;
 
 function useStatusLines(reading: LevelReading | null): StatusLineProps[] {

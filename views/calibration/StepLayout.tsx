@@ -43,6 +43,7 @@ export function StepLayout({
   const styles = useStyles();
   const {sideMargin, verticalMargin, panelWidth} = useCalibrationLayout();
   const isNarrow = panelWidth < NARROW_PANEL_WIDTH;
+  const isStatusFirst = isNarrow || isLargeText;
   return (
     <View
       style={[
@@ -71,12 +72,15 @@ export function StepLayout({
               {title}
             </Text>
           </View>
-          {/* Large text would push the live status out of view. */}
-          {isLargeText && status}
-          <Text color="textMuted" fontSize={isNarrow ? 14 : 15}>
+          {/* Where space is short, the description would push the status out of view. */}
+          {isStatusFirst && status}
+          <Text
+            color="textMuted"
+            fontSize={isNarrow ? 14 : 15}
+            maxFontScale={1.5}>
             {description}
           </Text>
-          {!isLargeText && status}
+          {!isStatusFirst && status}
         </ScrollView>
         {footer && <View style={styles.footer}>{footer}</View>}
       </View>
@@ -93,7 +97,7 @@ export function StepLayout({
   );
 }
 
-const useStyles = createStyleHook(({colors, outline}) => ({
+const useStyles = createStyleHook(({colors, outline, isLargeText}) => ({
   screen: {
     position: 'absolute',
     inset: 0,
@@ -117,7 +121,13 @@ const useStyles = createStyleHook(({colors, outline}) => ({
     opacity: 0.2,
   },
   reached: {opacity: 1},
-  footer: {padding: CARD_PADDING, paddingTop: 4},
+  footer: {
+    gap: 4,
+    padding: CARD_PADDING,
+    paddingTop: 8,
+    borderTopWidth: isLargeText ? 1 : 0,
+    borderColor: colors.border,
+  },
   stage: {
     flex: 1,
     alignItems: 'center',

@@ -9,6 +9,7 @@ const MIN_LANE_CENTER_X = 0.3;
 const MAX_LANE_CENTER_X = 0.7;
 /** The least road that stays between the horizon and the hood, in points. */
 const MIN_ROAD_HEIGHT = 32;
+const MIN_HOOD_HEIGHT = 8;
 
 /** Fractions of the camera frame, of which the view shows only the middle. */
 export type Guides = Pick<Calibration, 'hoodLineY' | 'laneCenterX'>;
@@ -30,14 +31,13 @@ export function createGuideGeometry(
   intrinsics: CameraIntrinsics,
   pitchDeg: number,
   view: Size,
-  maxHoodY: number,
 ): GuideGeometry {
   const {scale, offsetX, offsetY} = computeFrameProjection(intrinsics, view);
   const frameWidth = scale * intrinsics.widthPx;
   const frameHeight = scale * intrinsics.heightPx;
   const horizonY = offsetY + scale * computeHorizonRow(intrinsics, pitchDeg);
   const clampHoodY = (viewY: number) =>
-    clamp(viewY, horizonY + MIN_ROAD_HEIGHT, maxHoodY);
+    clamp(viewY, horizonY + MIN_ROAD_HEIGHT, view.height - MIN_HOOD_HEIGHT);
   return {
     horizonY,
     getHoodY: hoodLineY => clampHoodY(offsetY + hoodLineY * frameHeight),

@@ -6,11 +6,12 @@ export const messages = defineScopedMessages('calibration', {
   levelDescription:
     'Park on level ground. Turn the phone in its mount until the line sits flat inside the band.',
   startingCamera: 'Starting the camera…',
+  // Rotate the phone anticlockwise or clockwise; these are not driving directions.
   turnLeft: 'Turn left',
   turnRight: 'Turn right',
   isLevel: 'Level',
-  tiltUp: 'Aim higher',
-  tiltDown: 'Aim lower',
+  aimHigher: 'Aim higher',
+  aimLower: 'Aim lower',
   horizonInView: 'Horizon in view',
   holdSteady:
     'Hold steady for {seconds, plural, one {# second} other {# seconds}}.',
@@ -18,6 +19,7 @@ export const messages = defineScopedMessages('calibration', {
   guidesTitle: 'Mark your hood',
   guidesDescription:
     'Drag the line to the edge of your hood, then center the guide on your lane.',
+  laneTitle: 'Mark your lane',
   laneDescription: 'Drag the guide to the center of your lane.',
   noHood: 'I can’t see the hood',
   hoodLine: 'Edge of the hood',
@@ -28,18 +30,20 @@ export const messages = defineScopedMessages('calibration', {
   learnTitle: 'Drive as usual',
   learnDescription:
     'Gapline learns your camera height during {seconds, plural, one {# second} other {# seconds}} above {speed}. No need to touch the phone.',
+  // Sits under the number, inside a ring: about 16 characters a line.
   secondsLeft: '{seconds, plural, one {second left} other {seconds left}}',
   learning: 'Learning',
   needsSpeed: 'Waiting for a speed above {speed}',
   needsVehicles: 'Waiting for vehicles ahead',
-  needsLocation: 'Needs precise location to read your speed',
+  needsLocation: 'Learning needs precise location to read your speed.',
   allowLocation: 'Allow location',
   finishLater: 'Finish on my first drive',
   learnedTitle: 'All set',
-  learnedDescription: 'Gapline is calibrated for {vehicleName}.',
+  learnedDescription:
+    '{vehicleName} is calibrated and ready for your next drive.',
   cameraPermissionTitle: 'Camera access is off',
   cameraPermissionDescription:
-    'Gapline needs the camera to see the road. Pictures are never saved.',
+    'Gapline needs it to see the road. Nothing is recorded.',
   allowCamera: 'Allow camera',
   cameraFailureTitle: 'The camera stopped',
   cameraFailureDescription:

@@ -1,4 +1,5 @@
 import {useEffect, useState} from 'react';
+import {connectMonitor} from '../../helpers/connectMonitor';
 import {createDriveMonitor} from '../../monitor/driveMonitor';
 import type {LearningProgress} from '../../monitor/types';
 import {useServices} from '../../services/context';
@@ -6,6 +7,7 @@ import {useAppStore} from '../../store/hooks';
 import {selectSettings} from '../../store/settings';
 import {saveLearningProgress, selectVehicle} from '../../store/vehicles';
 
+/** Learning needs no closing rate, so it keeps to the rate that a hot phone allows. */
 const FRAME_RATE_HZ = 5;
 
 /**
@@ -16,7 +18,7 @@ export function useHeightLearning(
   vehicleId: string,
   isActive: boolean,
 ): LearningProgress | null {
-  const {camera, clock, motion, speed} = useServices();
+  const services = useServices();
   const store = useAppStore();
   const [progress, setProgress] = useState<LearningProgress | null>(null);
   const isLearning = isActive && !progress?.isComplete;
@@ -27,28 +29,16 @@ export function useHeightLearning(
     }
     const {thresholdS} = selectSettings(store.getState());
     const monitor = createDriveMonitor({calibration, thresholdS});
-    const subscriptions = [
-      speed.subscribeToSpeed(speedMps =>
-        monitor.updateSpeed(clock.getMonotonicMs(), speedMps),
-      ),
-      motion.subscribeToMotion(reading =>
-        monitor.updateMotion(clock.getMonotonicMs(), reading),
-      ),
-      camera.subscribeToObservations(observation => {
-        monitor.processFrame(observation);
-        camera.setFrameConfig({
-          ...monitor.getFrameHints(),
-          frameRateHz: FRAME_RATE_HZ,
-        });
-        setProgress(monitor.getLearningProgress());
-      }),
-    ];
+    const disconnect = connectMonitor(services, monitor, {
+      getFrameRateHz: () => FRAME_RATE_HZ,
+      onOutput: () => setProgress(monitor.getLearningProgress()),
+    });
     return () => {
-      subscriptions.forEach(unsubscribe => unsubscribe());
+      disconnect();
       store.dispatch(
         saveLearningProgress(vehicleId, monitor.getLearningProgress()),
       );
     };
-  }, [camera, clock, motion, speed, store, vehicleId, isLearning]);
+  }, [services, store, vehicleId, isLearning]);
   return progress;
 }
