@@ -21,8 +21,8 @@ import type {MotionService} from '../services/motion';
 const ATTITUDE_INTERVAL_MS = 50;
 const GYROSCOPE_INTERVAL_MS = 20;
 
-/** Weights of a new sample. They average out the mount's vibration over about 0.2 s and 1 s. */
-const GYROSCOPE_SMOOTHING_WEIGHT = 0.1;
+/** Weights of a new sample. They average out the mount's vibration over one attitude interval, and over 1 s. */
+const GYROSCOPE_SMOOTHING_WEIGHT = 0.3;
 const ACCELEROMETER_SMOOTHING_WEIGHT = 0.05;
 
 const DEGREES_PER_RADIAN = 180 / Math.PI;

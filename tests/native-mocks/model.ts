@@ -27,14 +27,22 @@ function createModelState() {
     /** The delegate of each inference. */
     runs: [] as string[],
     lastInput: null as Float32Array | null,
-    /** A car that every inference finds, in pixels of the band. */
-    findCarBox: (): number[] | null => null,
+    /** A car that every inference finds, in pixels of the 1280 x 720 frame. */
+    carBox: null as readonly number[] | null,
   };
 }
 
 export const nativeModel = createModelState();
 
-function encodeOutputs(box: number[] | null) {
+/** The picture's green value gives the band's first row in the 640 x 360 resized frame. */
+function findCarInBand(input: Float32Array) {
+  const topRow = Math.round(input[1] * 360);
+  return nativeModel.carBox?.map(
+    (edgePx, index) => edgePx / 2 - (index % 2) * topRow,
+  );
+}
+
+function encodeOutputs(box: number[] | undefined) {
   const scores = new Float32Array(CELL_COUNT * CLASS_COUNT);
   const distances = new Float32Array(CELL_COUNT * EDGE_COUNT);
   if (box) {
@@ -72,7 +80,7 @@ export const nativeTflite = {
           nativeModel.lastInput = new Float32Array(input);
         }
         nativeModel.runs.push(delegate);
-        return encodeOutputs(nativeModel.findCarBox());
+        return encodeOutputs(findCarInBand(nativeModel.lastInput));
       },
     });
   }),
