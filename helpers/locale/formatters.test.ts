@@ -36,12 +36,12 @@ describe('quantities', () => {
   });
 
   it.each([
-    ['formatDistance', 'en-GB', 30, '30 m'],
-    ['formatDistance', 'en-US', 30, '98 ft'],
-    ['formatSpeed', 'en-GB', 20, '72 km/h'],
-    ['formatSpeed', 'en-US', 20, '45 mph'],
-    ['formatTripDistance', 'en-GB', 41_600, '41.6 km'],
-    ['formatTripDistance', 'en-US', 41_600, '25.8 mi'],
+    ['formatDistance', 'en-GB', 30, '30\u00a0m'],
+    ['formatDistance', 'en-US', 30, '98\u00a0ft'],
+    ['formatSpeed', 'en-GB', 20, '72\u00a0km/h'],
+    ['formatSpeed', 'en-US', 20, '45\u00a0mph'],
+    ['formatTripDistance', 'en-GB', 41_600, '41.6\u00a0km'],
+    ['formatTripDistance', 'en-US', 41_600, '25.8\u00a0mi'],
   ])('%s in %s converts %d to %s', (name, deviceTag, siValue, expectedText) => {
     expect(createFormatters(deviceTag)[name](siValue).text).toBe(expectedText);
   });
@@ -53,10 +53,10 @@ describe('quantities', () => {
   });
 
   it.each([
-    [42, ['42 s']],
-    [59.6, ['1 min']],
-    [3590, ['1 h']],
-    [4320, ['1 h', '12 min']],
+    [42, ['42\u00a0s']],
+    [59.6, ['1\u00a0min']],
+    [3590, ['1\u00a0h']],
+    [4320, ['1\u00a0h', '12\u00a0min']],
   ])('formats a duration of %d s as %j', (durationS, expectedTexts) => {
     const parts = createFormatters().formatDuration(durationS);
     expect(parts.map(part => part.text)).toEqual(expectedTexts);

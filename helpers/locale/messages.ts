@@ -10,7 +10,7 @@ export const messages = defineScopedMessages('format', {
   milesUnit: 'mi',
   kilometersPerHourUnit: 'km/h',
   milesPerHourUnit: 'mph',
-  quantity: '{value} {unit}',
+  quantity: '{value}\u00a0{unit}',
   today: 'Today',
   yesterday: 'Yesterday',
   dayAndTime: '{day}, {time}',

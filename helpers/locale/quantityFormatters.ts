@@ -27,6 +27,9 @@ export interface QuantityFormatters {
   /** As mm:ss. */
   formatMinutesAndSeconds(durationS: number): string;
   formatPercent(ratio: number): string;
+  /** These two round an SI value to the displayed step, without formatting it. */
+  roundDistance(distanceM: number): number;
+  roundSpeed(speedMps: number): number;
 }
 
 interface Unit {
@@ -69,6 +72,10 @@ const UNITS = {
   },
 };
 
+function roundToUnit(siValue: number, unit: Unit): number {
+  return Math.round(siValue / unit.size) * unit.size;
+}
+
 function formatQuantity(
   intl: IntlShape,
   siValue: number,
@@ -108,7 +115,7 @@ function formatDuration(intl: IntlShape, durationS: number): Quantity[] {
   if (Math.round(durationS) < MINUTE.size) {
     return [formatQuantity(intl, durationS, SECOND)];
   }
-  const roundedS = Math.round(durationS / MINUTE.size) * MINUTE.size;
+  const roundedS = roundToUnit(durationS, MINUTE);
   const remainderS = roundedS % HOUR.size;
   const hours = formatQuantity(intl, roundedS - remainderS, HOUR);
   const minutes = formatQuantity(intl, remainderS, MINUTE);
@@ -140,6 +147,8 @@ export function createQuantityFormatters(
     formatSpeed: speedMps => formatQuantity(intl, speedMps, units.speed),
     formatDuration: durationS => formatDuration(intl, durationS),
     formatMinutesAndSeconds,
+    roundDistance: distanceM => roundToUnit(distanceM, units.distance),
+    roundSpeed: speedMps => roundToUnit(speedMps, units.speed),
     formatPercent: ratio => intl.formatNumber(ratio, {style: 'percent'}),
   };
 }

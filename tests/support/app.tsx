@@ -57,9 +57,10 @@ export async function relaunchApp(
   downtimeMs = 0,
 ): Promise<DevServices> {
   const storedItems = services.storage.getItems();
+  const launchMs = Date.now() + downtimeMs;
   screen.unmount();
   jest.clearAllTimers();
-  jest.advanceTimersByTime(downtimeMs);
+  jest.setSystemTime(launchMs);
   return launchApp({...options, storedItems});
 }
 
