@@ -1,9 +1,7 @@
-import {BAND_HEIGHT_PX, BAND_WIDTH_PX} from './band';
+import {BAND_HEIGHT_PX, BAND_WIDTH_PX, ROAD_TOP_ROW} from './band';
 import type {Crop, FrameInfo} from './types';
 
-/** The horizon's position in the band, from its top. */
-export const HORIZON_HEIGHT_RATIO = 0.4;
-/** A multiple of the detector's strides 8 and 16, so a move leaves boxes unchanged. */
+/** A multiple of the detector's strides 8 and 16, so a move keeps vehicles on the same cells. */
 const ROW_STEP = 16;
 /** Above half of ROW_STEP, so a horizon between two steps does not alternate crops. */
 const ROW_HYSTERESIS = 14;
@@ -25,8 +23,7 @@ export function computeCrop(
     config.horizonRowPx !== null && Number.isFinite(config.horizonRowPx)
       ? config.horizonRowPx
       : camera.principalYPx;
-  const idealTopRow =
-    horizonRowPx / rowHeightPx - HORIZON_HEIGHT_RATIO * BAND_HEIGHT_PX;
+  const idealTopRow = horizonRowPx / rowHeightPx - ROAD_TOP_ROW;
   const steppedTopRow =
     previousTopRow !== null &&
     Math.abs(idealTopRow - previousTopRow) <= ROW_HYSTERESIS

@@ -7,6 +7,7 @@ import {
   EDGE_COUNT,
 } from './detections';
 import {computeImageStatistics} from './imageStatistics';
+import {followLead, type LeadFollowerState} from './leadFollower';
 import type {
   FrameInfo,
   FrameObservation,
@@ -21,11 +22,16 @@ const MIN_DETECTION_INTERVAL_MS = 150;
 export interface VisionState {
   cropTopRow: number | null;
   lastDetectionMs: number;
+  leadFollower: LeadFollowerState;
 }
 
 export function createVisionState(): VisionState {
   'worklet';
-  return {cropTopRow: null, lastDetectionMs: -Infinity};
+  return {
+    cropTopRow: null,
+    lastDetectionMs: -Infinity,
+    leadFollower: {trackId: null, keyframes: []},
+  };
 }
 
 function assertLength(
@@ -73,6 +79,7 @@ export function analyzeFrame(
     state.lastDetectionMs = timestampMs;
   }
   state.cropTopRow = crop.topRow;
+  const band = {pixels, cropBox: crop.box};
   const detections = outputs && decodeDetections(outputs, crop.box);
   return {
     timestampMs,
@@ -80,6 +87,6 @@ export function analyzeFrame(
     cropBox: crop.box,
     detections,
     statistics: computeImageStatistics(pixels),
-    leadAlignment: null,
+    leadAlignment: followLead(state.leadFollower, plan, band, detections),
   };
 }

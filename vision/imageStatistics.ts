@@ -1,19 +1,24 @@
-import {BAND_HEIGHT_PX, BAND_WIDTH_PX, CHANNEL_COUNT} from './band';
-import {HORIZON_HEIGHT_RATIO} from './crop';
+import {
+  BAND_HEIGHT_PX,
+  BAND_WIDTH_PX,
+  CHANNEL_COUNT,
+  ROAD_TOP_ROW,
+} from './band';
+import {computeRainScore} from './rainScore';
 import type {ImageStatistics} from './types';
 
 const SAMPLE_STEP_PX = 8;
 const SATURATED_LUMA = 0.98;
 
+/** Measures the road region only, so a white sky is not glare. */
 export function computeImageStatistics(pixels: Float32Array): ImageStatistics {
   'worklet';
   const rowLength = BAND_WIDTH_PX * CHANNEL_COUNT;
   const step = SAMPLE_STEP_PX * CHANNEL_COUNT;
-  const firstRow = Math.round(HORIZON_HEIGHT_RATIO * BAND_HEIGHT_PX);
   let lumaSum = 0;
   let saturatedCount = 0;
   let sampleCount = 0;
-  for (let row = firstRow; row < BAND_HEIGHT_PX; row += SAMPLE_STEP_PX) {
+  for (let row = ROAD_TOP_ROW; row < BAND_HEIGHT_PX; row += SAMPLE_STEP_PX) {
     const end = (row + 1) * rowLength;
     for (let offset = row * rowLength; offset < end; offset += step) {
       const luma =
@@ -28,6 +33,6 @@ export function computeImageStatistics(pixels: Float32Array): ImageStatistics {
   return {
     meanLuma: lumaSum / sampleCount,
     saturatedRatio: saturatedCount / sampleCount,
-    rainScore: 0,
+    rainScore: computeRainScore(pixels),
   };
 }

@@ -1,63 +1,102 @@
-import {BAND_HEIGHT_PX, BAND_WIDTH_PX, CHANNEL_COUNT} from './band';
+import {
+  BAND_HEIGHT_PX,
+  BAND_WIDTH_PX,
+  CHANNEL_COUNT,
+  GREEN_OFFSET,
+} from './band';
 import {getBoxHeight, getBoxWidth} from './box';
 import type {Band, Box} from './types';
 
-export const PATCH_SIZE = 24;
-/** Green carries most of the luma, at a third of the reads. */
-const GREEN_OFFSET = 1;
+/** A patch whose standard deviation is below one 8-bit level holds only noise. */
+const MIN_CONTRAST = 1 / 255;
 
-/** Returns PATCH_SIZE sample positions between two edges, as pixel indices below pixelCount - 1. */
-function computeSamplePositions(
-  startPx: number,
-  lengthPx: number,
-  pixelCount: number,
-): number[] {
-  'worklet';
-  const positions: number[] = [];
-  for (let index = 0; index < PATCH_SIZE; index++) {
-    const position = startPx + ((index + 0.5) * lengthPx) / PATCH_SIZE - 0.5;
-    positions.push(Math.min(Math.max(position, 0), pixelCount - 1.001));
-  }
-  return positions;
+/** A square grid of brightness samples, row by row, with zero mean and unit variance. */
+export interface Patch {
+  size: number;
+  values: Float64Array;
 }
 
-/** Samples region, in frame pixels, bilinearly on a PATCH_SIZE square grid. */
+interface Axis {
+  /** Of the pixel before each sample, in the band's values. */
+  offsets: number[];
+  /** Of the pixel after each sample. */
+  weights: number[];
+}
+
+/** Spreads sampleCount samples over lengthPx band pixels, repeating the band's edge. */
+function computeAxis(
+  startPx: number,
+  lengthPx: number,
+  sampleCount: number,
+  pixelCount: number,
+  pixelStride: number,
+): Axis {
+  'worklet';
+  const axis: Axis = {offsets: [], weights: []};
+  for (let index = 0; index < sampleCount; index++) {
+    const center = startPx + ((index + 0.5) * lengthPx) / sampleCount;
+    const position = Math.min(Math.max(center - 0.5, 0), pixelCount - 1);
+    const pixelIndex = Math.min(Math.floor(position), pixelCount - 2);
+    axis.offsets.push(pixelIndex * pixelStride);
+    axis.weights.push(position - pixelIndex);
+  }
+  return axis;
+}
+
+/** Samples region, in frame pixels, bilinearly. Returns null when it has no contrast. */
 export function samplePatch(
   {pixels, cropBox}: Band,
   region: Box,
-): Float64Array {
+  size: number,
+): Patch | null {
   'worklet';
-  const size = PATCH_SIZE;
   const right = CHANNEL_COUNT;
   const down = BAND_WIDTH_PX * CHANNEL_COUNT;
   const scaleX = BAND_WIDTH_PX / getBoxWidth(cropBox);
   const scaleY = BAND_HEIGHT_PX / getBoxHeight(cropBox);
-  const xs = computeSamplePositions(
+  const {offsets, weights} = computeAxis(
     (region[0] - cropBox[0]) * scaleX,
     getBoxWidth(region) * scaleX,
+    size,
     BAND_WIDTH_PX,
+    right,
   );
-  const ys = computeSamplePositions(
+  const rows = computeAxis(
     (region[1] - cropBox[1]) * scaleY,
     getBoxHeight(region) * scaleY,
+    size,
     BAND_HEIGHT_PX,
+    down,
   );
-  const columnOffsets = xs.map(x => Math.floor(x) * right + GREEN_OFFSET);
-  const columnWeights = xs.map(x => x % 1);
-  const patch = new Float64Array(size * size);
+  const sampleCount = size * size;
+  const values = new Float64Array(sampleCount);
+  let sum = 0;
+  let squareSum = 0;
   for (let row = 0; row < size; row++) {
-    const rowOffset = Math.floor(ys[row]) * down;
-    const rowWeight = ys[row] % 1;
+    const rowOffset = rows.offsets[row] + GREEN_OFFSET;
+    const rowWeight = rows.weights[row];
     for (let column = 0; column < size; column++) {
-      const offset = rowOffset + columnOffsets[column];
-      const weight = columnWeights[column];
+      const offset = rowOffset + offsets[column];
+      const weight = weights[column];
       const upperLeft = pixels[offset];
       const lowerLeft = pixels[offset + down];
       const upper = upperLeft + weight * (pixels[offset + right] - upperLeft);
       const lower =
         lowerLeft + weight * (pixels[offset + down + right] - lowerLeft);
-      patch[row * size + column] = upper + rowWeight * (lower - upper);
+      const value = upper + rowWeight * (lower - upper);
+      values[row * size + column] = value;
+      sum += value;
+      squareSum += value * value;
     }
   }
-  return patch;
+
+  const mean = sum / sampleCount;
+  const contrast = Math.sqrt(squareSum / sampleCount - mean * mean);
+  if (!(contrast >= MIN_CONTRAST)) {
+    return null;
+  }
+  for (let index = 0; index < sampleCount; index++) {
+    values[index] = (values[index] - mean) / contrast;
+  }
+  return {size, values};
 }

@@ -33,6 +33,8 @@ export interface LeadAlignment {
   box: Box;
   /** The lead's size in this frame over its size `intervalMs` earlier. */
   scaleRatio: number;
+  /** The standard deviation of log(scaleRatio), from the fit's residual. */
+  scaleSigma: number;
   intervalMs: number;
   /** Normalised cross-correlation of the aligned patches, in -1..1. */
   correlation: number;

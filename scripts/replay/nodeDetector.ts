@@ -10,6 +10,13 @@ const WASM_DIRECTORY = path.join(
   'node_modules/@litertjs/core/wasm/',
 );
 
+/** LiteRT.js logs a stack trace when it finds no adapter, but accepts one without a device. */
+const ADAPTER_WITHOUT_DEVICE = {
+  limits: {},
+  features: new Set(),
+  requestDevice: async () => null,
+};
+
 /** Runs LiteRT's Emscripten loader, which is CommonJS in an ES module package and so cannot be required. */
 function importScripts(scriptPath: string): void {
   const runScript = compileFunction(
@@ -21,10 +28,11 @@ function importScripts(scriptPath: string): void {
 }
 
 async function loadNodeDetector(): Promise<RunDetector> {
-  // LiteRT.js expects the globals of a web worker; this one has no GPU.
+  // LiteRT.js expects the globals of a web worker.
   Object.assign(globalThis, {self: globalThis, importScripts});
   Object.defineProperty(globalThis, 'navigator', {
-    value: {gpu: {requestAdapter: async () => null}},
+    value: {gpu: {requestAdapter: async () => ADAPTER_WITHOUT_DEVICE}},
+    configurable: true,
   });
   await loadLiteRt(WASM_DIRECTORY);
   return loadDetector(readFileSync(MODEL_PATH));
