@@ -55,7 +55,7 @@ export function createSequenceFeed(
 
   function CameraPreview({isActive}: CameraPreviewProps) {
     const canvas = useRef<HTMLCanvasElement>(null);
-    useEffect(player.rewind, []);
+    useEffect(() => player.rewind(), []);
     useEffect(
       () =>
         player.cameraEvents.subscribeToObservations(() => {
