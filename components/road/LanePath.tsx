@@ -18,7 +18,8 @@ interface LanePathProps {
 /** The coloured path to the lead vehicle. It fills its parent. */
 export function LanePath({shape, color}: LanePathProps): ReactNode {
   const {colors, isHighContrast} = useTheme();
-  const gradientId = useId();
+  const areaGradientId = useId();
+  const edgeGradientId = useId();
   const areaProps = useAnimatedProps(() => {
     const {farLeft, farRight, farY, nearLeft, nearRight, nearY} = shape.get();
     return {
@@ -34,16 +35,23 @@ export function LanePath({shape, color}: LanePathProps): ReactNode {
   return (
     <Svg width="100%" height="100%" style={styles.path}>
       <Defs>
-        <LinearGradient id={gradientId} x1={0} y1={0} x2={0} y2={1}>
+        <LinearGradient id={areaGradientId} x1={0} y1={0} x2={0} y2={1}>
           <Stop offset={0} stopColor={colors[color]} stopOpacity={0.62} />
           <Stop offset={1} stopColor={colors[color]} stopOpacity={0.1} />
         </LinearGradient>
+        <LinearGradient id={edgeGradientId} x1={0} y1={0} x2={0} y2={1}>
+          <Stop offset={0.6} stopColor={colors[color]} />
+          <Stop offset={1} stopColor={colors[color]} stopOpacity={0.25} />
+        </LinearGradient>
       </Defs>
-      <AnimatedPath animatedProps={areaProps} fill={`url(#${gradientId})`} />
+      <AnimatedPath
+        animatedProps={areaProps}
+        fill={`url(#${areaGradientId})`}
+      />
       <AnimatedPath
         animatedProps={edgeProps}
         fill="none"
-        stroke={colors[color]}
+        stroke={`url(#${edgeGradientId})`}
         strokeWidth={isHighContrast ? 4 : 2}
         strokeLinecap="round"
       />

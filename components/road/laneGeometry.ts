@@ -15,10 +15,7 @@ export interface LaneGeometry extends Size {
   horizonY: number;
 }
 
-export interface Rect extends Size {
-  left: number;
-  top: number;
-}
+export type Rect = {left: number; top: number; width: number; height: number};
 
 /** A trapezoid with horizontal far and near edges. */
 export type PathShape = {

@@ -50,7 +50,7 @@ const CAR: VehicleShape = {
   layers: [
     {paint: 'shadow', path: traceShadow(74)},
     {paint: 'tyre', path: traceRectPair(9, 56, 15, 19, 4)},
-    {paint: 'body', path: traceRectPair(1, 20, 11, 6.5, 3)},
+    {paint: 'body', path: traceRectPair(4, 20, 10, 5.5, 2.7)},
     {
       paint: 'panel',
       path: 'M31 1.5Q50 -0.5 69 1.5Q75.5 2.3 78 8L86 26Q94.5 30 95 39V60Q95 68 87 68H13Q5 68 5 60V39Q5.5 30 14 26L22 8Q24.5 2.3 31 1.5Z',
@@ -64,12 +64,10 @@ const CAR: VehicleShape = {
       path: 'M5 56Q8 59 15 59H85Q92 59 95 56V60Q95 68 87 68H13Q5 68 5 60Z',
     },
     {paint: 'glass', path: traceRect(26, 63, 48, 5, 2.5)},
-    {paint: 'shade', path: traceRect(38, 46, 24, 8, 2)},
-    {paint: 'shade', path: traceRect(30, 36, 40, 1.6, 0.8)},
-    {
-      paint: 'lamp',
-      path: 'M11 33.5L30 35Q33 35.3 32 38L31.3 39.7Q30.5 41.5 28 41.5H12.5Q8.5 41.5 8.5 37.5V36Q8.5 33.3 11 33.5ZM89 33.5L70 35Q67 35.3 68 38L68.7 39.7Q69.5 41.5 72 41.5H87.5Q91.5 41.5 91.5 37.5V36Q91.5 33.3 89 33.5Z',
-    },
+    {paint: 'shade', path: traceRect(38, 47, 24, 7.5, 2)},
+    {paint: 'glass', path: traceRect(8, 32.5, 84, 10, 5)},
+    {paint: 'lamp', path: traceRectPair(10, 34.5, 21, 6, 3)},
+    {paint: 'lamp', path: traceRect(28, 34.5, 44, 2, 1)},
   ],
 };
 
