@@ -8,6 +8,9 @@ import type {SequenceFeed} from './sequenceFeed';
 
 // React's types lack this attribute.
 const DIRECTORY_ATTRIBUTES = {webkitdirectory: ''};
+// The input is always cleared, so its own "No file chosen" text is hidden.
+const INPUT_STYLE = {width: 160, color: 'transparent'};
+const ERROR_STYLE = {color: '#FF8084'};
 
 interface SequenceControlProps {
   /** The sequence that the app is running on, if any. */
@@ -68,13 +71,18 @@ export function SequenceControl({
         Recorded sequence
         <input
           type="file"
+          style={INPUT_STYLE}
           disabled={isLoading}
           onChange={loadDirectory}
           {...DIRECTORY_ATTRIBUTES}
         />
       </label>
       {isLoading && <p>Loading the model…</p>}
-      {error && <p role="alert">{error.message}</p>}
+      {error && (
+        <p role="alert" style={ERROR_STYLE}>
+          {error.message}
+        </p>
+      )}
       {feed && <PlaybackProgress feed={feed} />}
     </>
   );
