@@ -45,7 +45,7 @@ export function GapReadout({box, alignment}: GapReadoutProps): ReactNode {
       testID="gap-readout"
       style={[
         box,
-        {justifyContent: gap ? 'center' : alignment},
+        gap ? styles.number : {justifyContent: alignment},
         isMirrored ? styles.right : styles.left,
       ]}>
       {gap ? (
@@ -70,6 +70,7 @@ export function GapReadout({box, alignment}: GapReadoutProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  number: {justifyContent: 'center'},
   left: {alignItems: 'flex-start'},
   right: {alignItems: 'flex-end'},
   rightText: {textAlign: 'right'},
