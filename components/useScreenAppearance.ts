@@ -1,4 +1,4 @@
-import {useLayoutEffect} from 'react';
+import {useEffect} from 'react';
 import {useIntl} from 'react-intl';
 import {createScreenAppearance} from '../helpers/theme/screenAppearance';
 import {useTheme} from '../helpers/theme/useTheme';
@@ -10,7 +10,7 @@ export function useScreenAppearance(title?: string, subtitle?: string): void {
   const navigator = useNavigator();
   const theme = useTheme();
   const backLabel = useIntl().formatMessage(messages.back);
-  useLayoutEffect(() => {
+  useEffect(() => {
     const topBar = title === undefined ? null : {title, subtitle, backLabel};
     navigator.setAppearance(createScreenAppearance(theme, topBar));
   }, [navigator, theme, title, subtitle, backLabel]);
