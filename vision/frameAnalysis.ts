@@ -8,6 +8,7 @@ import {
 } from './detections';
 import {computeImageStatistics} from './imageStatistics';
 import {followLead, type LeadFollowerState} from './leadFollower';
+import type {RainState} from './rainScore';
 import type {
   FrameInfo,
   FrameObservation,
@@ -23,6 +24,7 @@ export interface VisionState {
   cropTopRow: number | null;
   lastDetectionMs: number;
   leadFollower: LeadFollowerState;
+  rain: RainState;
 }
 
 export function createVisionState(): VisionState {
@@ -31,6 +33,7 @@ export function createVisionState(): VisionState {
     cropTopRow: null,
     lastDetectionMs: -Infinity,
     leadFollower: {trackId: null, keyframes: []},
+    rain: {countsByTileRow: [], nextTileRow: 0},
   };
 }
 
@@ -86,7 +89,7 @@ export function analyzeFrame(
     camera,
     cropBox: crop.box,
     detections,
-    statistics: computeImageStatistics(pixels),
+    statistics: computeImageStatistics(pixels, state.rain),
     leadAlignment: followLead(state.leadFollower, plan, band, detections),
   };
 }

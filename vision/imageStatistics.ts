@@ -4,14 +4,17 @@ import {
   CHANNEL_COUNT,
   ROAD_TOP_ROW,
 } from './band';
-import {computeRainScore} from './rainScore';
+import {updateRainScore, type RainState} from './rainScore';
 import type {ImageStatistics} from './types';
 
 const SAMPLE_STEP_PX = 8;
 const SATURATED_LUMA = 0.98;
 
 /** Measures the road region only, so a white sky is not glare. */
-export function computeImageStatistics(pixels: Float32Array): ImageStatistics {
+export function computeImageStatistics(
+  pixels: Float32Array,
+  rainState: RainState,
+): ImageStatistics {
   'worklet';
   const rowLength = BAND_WIDTH_PX * CHANNEL_COUNT;
   const step = SAMPLE_STEP_PX * CHANNEL_COUNT;
@@ -33,6 +36,6 @@ export function computeImageStatistics(pixels: Float32Array): ImageStatistics {
   return {
     meanLuma: lumaSum / sampleCount,
     saturatedRatio: saturatedCount / sampleCount,
-    rainScore: computeRainScore(pixels),
+    rainScore: updateRainScore(rainState, pixels),
   };
 }

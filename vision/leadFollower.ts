@@ -13,8 +13,10 @@ import type {Band, Box, Detection, FrameInfo, LeadAlignment} from './types';
 
 /** For following from one frame to the next. */
 const COARSE_PATCH_SIZE = 16;
+const COARSE_TOLERANCE = 0.3;
 /** For measuring scale. */
 const FINE_PATCH_SIZE = 24;
+const FINE_TOLERANCE = 0.1;
 /** The outline says most about scale, so a patch reaches just past the box. */
 const REGION_SCALE = 1.15;
 /** Keeps a keyframe for 0.5 s, with 50 ms of jitter. */
@@ -69,10 +71,15 @@ function findKeyframe(
   band: Band,
 ): PatchMatch | null {
   'worklet';
-  const match = alignPatch(coarsePatch, band, region);
+  const match = alignPatch(coarsePatch, band, region, COARSE_TOLERANCE);
   return match !== null && match.correlation > CERTAIN_CORRELATION
     ? match
-    : alignPatch(coarsePatch, band, searchPatch(coarsePatch, band, region));
+    : alignPatch(
+        coarsePatch,
+        band,
+        searchPatch(coarsePatch, band, region),
+        COARSE_TOLERANCE,
+      );
 }
 
 function findDetection(detections: Detection[], leadBox: Box): Box | null {
@@ -106,7 +113,12 @@ function alignKeyframes(
     keyframe.latestRegion = mapBox(latestRegion, newest.region, motion.region);
   }
   const [oldest] = keyframes;
-  const refined = alignPatch(oldest.finePatch, band, oldest.latestRegion);
+  const refined = alignPatch(
+    oldest.finePatch,
+    band,
+    oldest.latestRegion,
+    FINE_TOLERANCE,
+  );
   const [reference, match] = isMatch(refined)
     ? [oldest, refined]
     : [newest, motion];

@@ -5,8 +5,7 @@ import {samplePatch, type Patch} from './patch';
 import type {Band, Box} from './types';
 
 const MAX_ITERATION_COUNT = 4;
-/** Steps are in samples, at the patch's edge. */
-const CONVERGED_STEP = 0.1;
+/** In samples, at the patch's edge. */
 const MAX_STEP = 2;
 /** Neighbouring residuals are correlated, so the fit understates its error by about this factor. */
 const SIGMA_FACTOR = 5;
@@ -121,13 +120,15 @@ function correctSigma(
 
 /**
  * Refines initialRegion, which must be within about two samples, by
- * Gauss-Newton on shift and scale (Stein, Mano and Shashua, 2003). Returns
- * null when the band has nothing there to align with.
+ * Gauss-Newton on shift and scale (Stein, Mano and Shashua, 2003), until a
+ * step is under tolerance samples. Returns null when the band has nothing
+ * there to align with.
  */
 export function alignPatch(
   template: Patch,
   band: Band,
   initialRegion: Box,
+  tolerance: number,
 ): PatchMatch | null {
   'worklet';
   const {size} = template;
@@ -154,7 +155,7 @@ export function alignPatch(
       (damping * shiftX * getBoxWidth(region)) / size,
       (damping * shiftY * getBoxHeight(region)) / size,
     );
-    if (stepLength < CONVERGED_STEP || iteration === MAX_ITERATION_COUNT) {
+    if (stepLength < tolerance || iteration === MAX_ITERATION_COUNT) {
       const scaleSigma = correctSigma(fitSigma, band, region, size);
       return {region, correlation, scaleSigma};
     }

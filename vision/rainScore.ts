@@ -33,6 +33,12 @@ const RING_OFFSETS = [
   [RING_RADIUS_Y_PX, RING_RADIUS_Y_PX],
 ].map(([x, y]) => y * ROW_LENGTH + x * CHANNEL_COUNT);
 
+export interface RainState {
+  /** The number of tiles with a highlight. */
+  countsByTileRow: number[];
+  nextTileRow: number;
+}
+
 /** A highlight exceeds its whole ring by more than the ring varies, which edges and foliage do not. */
 function isHighlight(pixels: Float32Array, offset: number): boolean {
   'worklet';
@@ -77,20 +83,36 @@ function hasHighlight(
   return false;
 }
 
+function countHighlightTiles(pixels: Float32Array, tileRow: number): number {
+  'worklet';
+  const topPx = ROAD_TOP_ROW + tileRow * TILE_HEIGHT_PX;
+  let count = 0;
+  for (let column = 0; column < TILE_COLUMN_COUNT; column++) {
+    const leftPx = RING_RADIUS_X_PX + column * TILE_WIDTH_PX;
+    count += hasHighlight(pixels, leftPx, topPx) ? 1 : 0;
+  }
+  return count;
+}
+
 /**
  * Returns the share of the road region's tiles that hold a small, isolated
  * highlight. Each drop on the windscreen is a lens that shows the sky, and
- * drops cover the whole view, while a dry scene's highlights cluster on a few objects.
+ * drops cover the whole view, while a dry scene's highlights cluster on a few
+ * objects. Drops stay for many frames, so after the first frame only one row
+ * of tiles is examined again.
  */
-export function computeRainScore(pixels: Float32Array): number {
+export function updateRainScore(
+  state: RainState,
+  pixels: Float32Array,
+): number {
   'worklet';
-  let highlightTileCount = 0;
+  let total = 0;
   for (let row = 0; row < TILE_ROW_COUNT; row++) {
-    for (let column = 0; column < TILE_COLUMN_COUNT; column++) {
-      const leftPx = RING_RADIUS_X_PX + column * TILE_WIDTH_PX;
-      const topPx = ROAD_TOP_ROW + row * TILE_HEIGHT_PX;
-      highlightTileCount += hasHighlight(pixels, leftPx, topPx) ? 1 : 0;
+    if (row === state.nextTileRow || row >= state.countsByTileRow.length) {
+      state.countsByTileRow[row] = countHighlightTiles(pixels, row);
     }
+    total += state.countsByTileRow[row];
   }
-  return highlightTileCount / (TILE_ROW_COUNT * TILE_COLUMN_COUNT);
+  state.nextTileRow = (state.nextTileRow + 1) % TILE_ROW_COUNT;
+  return total / (TILE_ROW_COUNT * TILE_COLUMN_COUNT);
 }

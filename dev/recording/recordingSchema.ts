@@ -70,3 +70,7 @@ export function parseRecording(
 ): Recording {
   return parseJson(jsonText, recordingSchema, fileName);
 }
+
+export function hasImages({frames}: Recording): boolean {
+  return frames.some(frame => frame.image !== undefined);
+}
