@@ -1,6 +1,7 @@
 import type {ReactNode} from 'react';
 import {useIntl} from 'react-intl';
-import {StyleSheet, View} from 'react-native';
+import {View} from 'react-native';
+import {createStyleHook} from '../helpers/theme/useTheme';
 import {IconButton} from './IconButton';
 import {messages} from './messages';
 import {Text} from './Text';
@@ -19,26 +20,31 @@ export function ScreenHeading({
   onClose,
 }: ScreenHeadingProps): ReactNode {
   const {formatMessage} = useIntl();
+  const styles = useStyles();
   return (
     <View style={[styles.heading, !onClose && styles.inset]}>
-      {onClose && (
-        <IconButton
-          icon="close"
-          label={formatMessage(messages.close)}
-          onPress={onClose}
-          style={styles.closeButton}
-        />
-      )}
-      <Text role="heading" variant="title">
-        {title}
-      </Text>
+      <View style={styles.titleRow}>
+        <Text role="heading" variant="title" style={styles.title}>
+          {title}
+        </Text>
+        {onClose && (
+          <IconButton
+            icon="close"
+            label={formatMessage(messages.close)}
+            onPress={onClose}
+            style={styles.closeButton}
+          />
+        )}
+      </View>
       <Text color="textMuted">{subtitle}</Text>
     </View>
   );
 }
 
-const styles = StyleSheet.create({
-  heading: {gap: 6, paddingBottom: 6},
-  inset: {paddingTop: '10%'},
-  closeButton: {alignSelf: 'flex-end'},
-});
+const useStyles = createStyleHook(({isLargeText}) => ({
+  heading: {gap: 4, paddingBottom: 6},
+  inset: {paddingTop: '8%'},
+  titleRow: {flexDirection: isLargeText ? 'column-reverse' : 'row', gap: 8},
+  title: {flexGrow: 1, flexShrink: 1, paddingTop: 4},
+  closeButton: {marginLeft: 'auto'},
+}));

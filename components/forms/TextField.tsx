@@ -1,8 +1,10 @@
-import {useField} from 'formik';
+import {useField, useFormikContext} from 'formik';
+import {useEffect, useRef} from 'react';
 import type {ReactNode} from 'react';
 import {View} from 'react-native';
 import type {TextInputProps} from 'react-native';
 import UiTextField from 'react-native-ui-lib/textField';
+import type {TextFieldRef} from 'react-native-ui-lib';
 import {BUTTON_HEIGHT, CARD_PADDING} from '../../helpers/theme/metrics';
 import {FONT_FAMILIES, TEXT_VARIANTS} from '../../helpers/theme/typography';
 import {createStyleHook, useTheme} from '../../helpers/theme/useTheme';
@@ -28,11 +30,22 @@ export function TextField({
   const {colors} = useTheme();
   const styles = useStyles();
   const hasError = error !== undefined && (touched || value.trim() !== '');
+
+  // Focusing scrolls the field and its error into view after a rejected submit.
+  const input = useRef<TextFieldRef>(null);
+  const {submitCount} = useFormikContext();
+  useEffect(() => {
+    if (hasError && submitCount > 0) {
+      input.current?.focus();
+    }
+  }, [hasError, submitCount]);
+
   return (
     <View>
       <SectionTitle title={label} />
       <UiTextField
         {...inputProps}
+        ref={input}
         aria-label={label}
         accessibilityHint={hasError ? error : undefined}
         allowFontScaling={false}

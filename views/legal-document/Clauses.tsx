@@ -21,7 +21,9 @@ const CLAUSE_NAMES = {
     'privacyLocation',
     'privacyStorage',
     'privacyPurchases',
+    'privacyVoice',
     'privacyDeletion',
+    'privacyContact',
   ],
 } as const;
 

@@ -1,5 +1,6 @@
 import {defineScopedMessages} from '../../helpers/locale/defineScopedMessages';
 
+// The privacy messages say the same as PRIVACY-POLICY.md; change both together.
 export const messages = defineScopedMessages('legal', {
   safety: 'Safety notice',
   terms: 'Terms of use',
@@ -27,20 +28,25 @@ export const messages = defineScopedMessages('legal', {
     'Gapline has no account, cloud, analytics, ads or trackers. It collects no data about you and sends none.',
   privacyCameraTitle: 'Camera',
   privacyCameraText:
-    'Pictures are analyzed in memory during setup and drives, then discarded. Nothing is recorded.',
+    'Pictures are analyzed in memory during setup and drives, then discarded. Nothing is recorded. Gapline doesn’t use the microphone or your photos.',
   privacyLocationTitle: 'Location and motion',
   privacyLocationText:
-    'Location is used only for your speed, while the app is open. Your position is discarded at once and never stored. Motion sensors tell how the phone is tilted and turning.',
+    'Location is used only for your speed, while the app is open. Your position is discarded at once and never stored. You can use the app without location. Motion sensors tell how the phone is tilted and turning.',
   privacyStorageTitle: 'What is stored',
   privacyStorageText:
-    'Your settings, your vehicles and their calibration, a summary of each drive, and your Premium status. They are excluded from cloud backups and phone transfers.',
+    'Your settings, your vehicles and their calibration, a summary of each drive without its route, and your Premium status. They are excluded from cloud backups, and on Android also from transfers to a new phone.',
   privacyPurchasesTitle: 'Purchases',
   privacyPurchasesText:
-    'Your app store handles payment under its own privacy policy. Gapline learns which product you own, never your payment details.',
+    'Your app store handles payment under its own privacy policy. Gapline learns which product you own, never your name or payment details.',
+  privacyVoiceTitle: 'Voice alerts',
+  privacyVoiceText:
+    'Voice alerts hand a fixed phrase to your phone’s speech engine. The phrase contains nothing about you.',
   privacyDeletionTitle: 'Deleting your data',
   privacyDeletionText:
-    'You can delete any drive or vehicle in the app. Deleting the app removes all of its data.',
+    'You can delete any drive or vehicle in the app. Deleting the app removes all of its data. It doesn’t cancel a subscription, which you manage in your store account.',
+  privacyContactTitle: 'Contact',
+  privacyContactText:
+    'Use the publisher’s contact details on Gapline’s page in your app store.',
 
-  licensesIntro:
-    'Gapline is built with this software, these fonts and this model.',
+  licensesIntro: 'Gapline is built on these open-source projects.',
 });

@@ -36,7 +36,7 @@ export const messages = defineScopedMessages('premium', {
   privacy: 'Privacy',
   subscriptions: 'Subscriptions',
   purchaseTimedOut:
-    'The store is taking too long. Try again. If your payment still goes through, Premium unlocks by itself.',
+    'The store is taking too long. Try again. A payment that arrives late still unlocks Premium.',
   cancelled: 'Purchase canceled. You weren’t charged.',
   purchaseFailed:
     'The purchase didn’t go through. Check your connection and payment method, then try again.',
@@ -49,7 +49,7 @@ export const messages = defineScopedMessages('premium', {
   storeUnreachable:
     'Can’t reach the store. Check your connection and try again.',
   ended:
-    'Your Premium has expired or was refunded. Your drives and vehicles are still on your phone.',
+    'Your Premium has expired or was refunded. Your drives and vehicles are kept.',
   unlockedTitle: 'Premium is unlocked',
   unlockedSubtitle: 'Thank you for supporting Gapline.',
   currentPlan: 'Your plan',

@@ -1,7 +1,8 @@
 import type {PurchaseResult} from '../../services/billing';
 import {useServices} from '../../services/context';
 import {purchaseProduct, restorePurchases} from '../../store/entitlement';
-import {useAppDispatch} from '../../store/hooks';
+import {selectIsPremium} from '../../store/gates';
+import {useAppDispatch, useAppSelector} from '../../store/hooks';
 import {useStoreRequest} from './useStoreRequest';
 
 export type BillingStatus =
@@ -27,7 +28,16 @@ export interface Billing {
 export function useBilling(): Billing {
   const {billing} = useServices();
   const dispatch = useAppDispatch();
-  const [status, startRequest] = useStoreRequest<BillingStatus>('idle');
+  const {
+    state: status,
+    setState: setStatus,
+    startRequest,
+  } = useStoreRequest<BillingStatus>('idle');
+  // The approval of a pending purchase arrives as an entitlement, not as a response.
+  if (useAppSelector(selectIsPremium) && status === 'pending') {
+    setStatus('purchased');
+  }
+
   return {
     status,
     isBusy: status === 'buying' || status === 'restoring',
@@ -52,8 +62,7 @@ export function useBilling(): Billing {
       startRequest({
         run: () => billing.openSubscriptionPage().then(() => 'idle'),
         running: 'idle',
-        // On iOS the request stays open for as long as the page does.
-        timedOut: 'idle',
+        timedOut: 'storeUnreachable',
         failed: 'storeUnreachable',
       }),
   };

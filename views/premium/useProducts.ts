@@ -12,7 +12,9 @@ interface ProductsState {
 
 export function useProducts(): ProductsState {
   const {billing} = useServices();
-  const [products, startRequest] = useStoreRequest<Product[] | null>(null);
+  const {state: products, startRequest} = useStoreRequest<Product[] | null>(
+    null,
+  );
   const loadProducts = useCallback(() => {
     startRequest({
       run: () => billing.getProducts(),

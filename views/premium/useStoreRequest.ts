@@ -10,18 +10,21 @@ export interface StoreRequest<State> {
   failed: State;
 }
 
-/**
- * Returns the state of the latest request, and a function that starts one.
- * A request that settles after its timeout still sets the state.
- */
+interface RequestTracker<State> {
+  state: State;
+  setState(state: State): void;
+  startRequest(request: StoreRequest<State>): void;
+}
+
+/** Tracks the latest request. One that settles after its timeout still sets the state. */
 export function useStoreRequest<State>(
   initialState: State,
-): [State, (request: StoreRequest<State>) => Promise<void>] {
+): RequestTracker<State> {
   const [state, setState] = useState(initialState);
   const latestTimer = useRef<ReturnType<typeof setTimeout>>(undefined);
   useEffect(() => () => clearTimeout(latestTimer.current), []);
 
-  const startRequest = useCallback(async (request: StoreRequest<State>) => {
+  const startRequest = useCallback((request: StoreRequest<State>) => {
     clearTimeout(latestTimer.current);
     const timer = setTimeout(
       () => setState(request.timedOut),
@@ -29,12 +32,16 @@ export function useStoreRequest<State>(
     );
     latestTimer.current = timer;
     setState(request.running);
-    const finalState = await request.run().catch(() => request.failed);
-    clearTimeout(timer);
-    if (latestTimer.current === timer) {
-      setState(finalState);
-    }
+    request
+      .run()
+      .catch(() => request.failed)
+      .then(finalState => {
+        if (latestTimer.current === timer) {
+          clearTimeout(timer);
+          setState(finalState);
+        }
+      });
   }, []);
 
-  return [state, startRequest];
+  return {state, setState, startRequest};
 }

@@ -7,7 +7,6 @@ import {LANGUAGE_NAMES} from '../../i18n/languages';
 import {useNavigator} from '../../services/context';
 import {useAppSelector} from '../../store/hooks';
 import {selectActiveVehicle} from '../../store/vehicles';
-import {messages as aboutMessages} from '../about/messages';
 import {messages as languageMessages} from '../language/messages';
 import {messages as unitMessages} from '../units/messages';
 import {messages as vehicleMessages} from '../vehicles/messages';
@@ -46,10 +45,6 @@ export function GeneralSection(): ReactNode {
         onPress={() =>
           navigator.showModal({name: 'Permissions', props: {purpose: 'review'}})
         }
-      />
-      <Row
-        title={formatMessage(aboutMessages.title)}
-        onPress={() => navigator.push({name: 'About'})}
       />
     </Section>
   );

@@ -17,8 +17,8 @@ export const messages = defineScopedMessages('soundPacks', {
   spokenPhrase: 'Closing fast',
   quotedPhrase: '“{phrase}”',
   preview: 'Preview {name}',
-  soundOff: 'Sound is off, so alerts and previews are silent.',
+  soundOff: 'Sound is off. Nothing will play.',
   turnSoundOn: 'Turn sound on',
   footnote:
-    'Alerts play even on silent, over your music. If your phone has no voice for your language, the tone plays instead.',
+    'Alerts play even on silent, over your music. Without a voice for your language, the tone plays.',
 });

@@ -5,6 +5,6 @@ export const messages = defineScopedMessages('units', {
   auto: 'Automatic',
   metric: 'km/h and m',
   imperial: 'mph and ft',
-  automaticDetail: 'Follows your language and region: {units}',
+  automaticDetail: 'Follows your region: {units}',
   footnote: 'The gap is always shown in seconds.',
 });

@@ -10,11 +10,11 @@ export const messages = defineScopedMessages('vehicleForm', {
   nameRequired: 'Enter a name for this vehicle.',
   nameTooLong: 'Use {maxLength, number} characters or fewer.',
   driveSide: 'Steering wheel',
-  driveSideHint: 'While you drive, the gap shows on your side of the screen.',
+  driveSideHint: 'The gap will show on your side of the screen.',
   continue: 'Continue',
   save: 'Save',
   setUpLater: 'Set up later',
   discardTitle: 'Discard your changes?',
-  discardMessage: 'What you entered here won’t be saved.',
+  discardMessage: 'They haven’t been saved yet.',
   discard: 'Discard',
 });

@@ -6,6 +6,7 @@ import type {IconName} from '../../components/Icon';
 import {Text} from '../../components/Text';
 import {Touchable} from '../../components/Touchable';
 import type {Message} from '../../helpers/locale/defineScopedMessages';
+import {MIN_TOUCH_SIZE} from '../../helpers/theme/metrics';
 import type {ColorName} from '../../helpers/theme/theme';
 import {useNavigator} from '../../services/context';
 import type {Vehicle} from '../../store/vehicles';
@@ -100,6 +101,7 @@ const styles = StyleSheet.create({
     columnGap: 8,
   },
   action: {
+    minWidth: MIN_TOUCH_SIZE,
     minHeight: 50,
     maxWidth: '100%',
     flexDirection: 'row',
