@@ -1,20 +1,19 @@
-import {getBoxHeight, getBoxWidth} from '../vision/box';
-import type {Box, CameraIntrinsics} from '../vision/types';
-import {toRadians} from './math';
+import {clipBox, getBoxHeight, getBoxWidth} from '../vision/box';
+import type {Box, CameraIntrinsics, FrameObservation} from '../vision/types';
+import {clamp, toRadians} from './math';
+import type {Attitude, Calibration} from './types';
 
 /** An edge this close to the visible region's border may be cut by it. */
 const CLIP_MARGIN_RAD = 0.004;
-/** Roll enlarges a rectangle's bounding box; a vehicle's rounded outline gets this share of that. */
-const ROLL_INFLATION_RATIO = 0.75;
+const MIN_BOX_SIZE_PX = 4;
+/** A phone tilted further sees no road, and the geometry would diverge. */
+const MAX_TILT_DEG = 45;
 
-/** How the camera sees the road in one frame. */
-export interface RoadView {
+/** How the camera sees the road in one frame. The attitude is against the road. */
+export interface RoadView extends Attitude {
   camera: CameraIntrinsics;
-  /** Against the road ahead, positive nose up. */
-  pitchDeg: number;
-  /** Against the road, positive right side down. */
-  rollDeg: number;
-  laneCenterX: number;
+  /** The column of the lane's vanishing point. */
+  laneCenterXPx: number;
   /** The detector's crop above the hood line. */
   visibleBox: Box;
 }
@@ -27,7 +26,8 @@ export interface LevelBox {
   height: number;
   /** Of the bottom edge, below the horizon. */
   depression: number;
-  isWidthClipped: boolean;
+  isLeftClipped: boolean;
+  isRightClipped: boolean;
   isHeightClipped: boolean;
 }
 
@@ -41,52 +41,63 @@ export function computeHorizonRow(
   );
 }
 
-/** Returns the part of `box` inside `bounds`, or null when it is empty or not finite. */
-export function clipBox(box: Box, bounds: Box): Box | null {
-  const clipped: Box = [
-    Math.max(box[0], bounds[0]),
-    Math.max(box[1], bounds[1]),
-    Math.min(box[2], bounds[2]),
-    Math.min(box[3], bounds[3]),
-  ];
-  const isValid =
-    box.every(Number.isFinite) &&
-    getBoxWidth(clipped) >= 1 &&
-    getBoxHeight(clipped) >= 1;
-  return isValid ? clipped : null;
+export function createRoadView(
+  {camera, cropBox}: Pick<FrameObservation, 'camera' | 'cropBox'>,
+  {hoodLineY, laneCenterX}: Calibration,
+  {pitchDeg, rollDeg}: Attitude,
+): RoadView {
+  const hoodRowPx = hoodLineY * camera.heightPx;
+  return {
+    camera,
+    pitchDeg: clamp(pitchDeg, -MAX_TILT_DEG, MAX_TILT_DEG),
+    rollDeg: clamp(rollDeg, -MAX_TILT_DEG, MAX_TILT_DEG),
+    laneCenterXPx: laneCenterX * camera.widthPx,
+    visibleBox: clipBox(cropBox, [0, 0, camera.widthPx, hoodRowPx]),
+  };
 }
 
-/** Removes the camera's roll, pitch and heading from `box`. */
-export function levelBox(box: Box, view: RoadView): LevelBox {
+/** Returns the visible part of `box`, or null when it is too small to measure or not finite. */
+export function findVisiblePart(box: Box, view: RoadView): Box | null {
+  const part = clipBox(box, view.visibleBox);
+  const isMeasurable =
+    box.every(Number.isFinite) &&
+    getBoxWidth(part) >= MIN_BOX_SIZE_PX &&
+    getBoxHeight(part) >= MIN_BOX_SIZE_PX;
+  return isMeasurable ? part : null;
+}
+
+export function isWidthClipped(box: LevelBox): boolean {
+  return box.isLeftClipped || box.isRightClipped;
+}
+
+/**
+ * Removes the camera's roll, pitch and heading from `box`. Roll only moves it: a
+ * vehicle's outline is rounded, so a few degrees leave the size of its box unchanged.
+ */
+export function computeLevelBox(box: Box, view: RoadView): LevelBox {
   const {camera, visibleBox} = view;
   const {focalLengthPx, principalXPx, principalYPx} = camera;
-  const rollRad = toRadians(view.rollDeg);
-  const pitchTangent = Math.tan(toRadians(view.pitchDeg));
+  const pitchRad = toRadians(view.pitchDeg);
+  const rollSine = Math.sin(toRadians(view.rollDeg));
+  const rollCosine = Math.cos(toRadians(view.rollDeg));
 
-  const boxWidth = getBoxWidth(box) / focalLengthPx;
-  const boxHeight = getBoxHeight(box) / focalLengthPx;
-  const inflation = ROLL_INFLATION_RATIO * Math.abs(Math.sin(rollRad));
-  const width = Math.max(boxWidth - inflation * boxHeight, boxWidth / 2);
-  const height = Math.max(boxHeight - inflation * boxWidth, boxHeight / 2);
-
+  const width = getBoxWidth(box) / focalLengthPx;
+  const height = getBoxHeight(box) / focalLengthPx;
   const imageX = ((box[0] + box[2]) / 2 - principalXPx) / focalLengthPx;
   const imageY = ((box[1] + box[3]) / 2 - principalYPx) / focalLengthPx;
-  const laneX =
-    (view.laneCenterX * camera.widthPx - principalXPx) / focalLengthPx;
+  const laneX = (view.laneCenterXPx - principalXPx) / focalLengthPx;
   const centerX =
-    (imageX - laneX) * Math.cos(rollRad) -
-    (imageY - pitchTangent) * Math.sin(rollRad);
-  const bottomY =
-    imageX * Math.sin(rollRad) + imageY * Math.cos(rollRad) + height / 2;
+    (imageX - laneX) * rollCosine - (imageY - Math.tan(pitchRad)) * rollSine;
+  const bottomY = imageX * rollSine + imageY * rollCosine + height / 2;
 
   const marginPx = CLIP_MARGIN_RAD * focalLengthPx;
   return {
     left: centerX - width / 2,
     right: centerX + width / 2,
     height,
-    depression: Math.tan(Math.atan(bottomY) - toRadians(view.pitchDeg)),
-    isWidthClipped:
-      box[0] < visibleBox[0] + marginPx || box[2] > visibleBox[2] - marginPx,
+    depression: Math.tan(Math.atan(bottomY) - pitchRad),
+    isLeftClipped: box[0] < visibleBox[0] + marginPx,
+    isRightClipped: box[2] > visibleBox[2] - marginPx,
     isHeightClipped:
       box[1] < visibleBox[1] + marginPx || box[3] > visibleBox[3] - marginPx,
   };

@@ -1,13 +1,10 @@
 import type {FrameConfig, FrameObservation} from '../vision/types';
-import {createAlertPolicy} from './alertPolicy';
-import {createBannerSelector} from './bannerState';
 import {computeHorizonRow} from './cameraGeometry';
-import {estimateGap} from './gapEstimate';
 import {createIssueDetector} from './issueDetector';
 import {clamp} from './math';
 import {createMotionTracker} from './motionTracker';
 import {createRoadEstimator} from './roadEstimator';
-import type {Lead} from './roadEstimator';
+import {createNoVisibilitySample, createSampleBuilder} from './sampleBuilder';
 import {createSpeedTracker} from './speedTracker';
 import type {
   Calibration,
@@ -18,8 +15,7 @@ import type {
 
 const DEFAULT_BUMPER_OFFSET_M = 1.5;
 const FRAME_TIMEOUT_MS = 1000;
-/** A closing rate counts for the banner and the alert once it is this many standard deviations from zero. */
-const CLOSING_SIGMA_COUNT = 3;
+const MIN_FRAME_INTERVAL_MS = 1;
 
 export interface DriveMonitorOptions {
   calibration: Calibration;
@@ -37,6 +33,7 @@ export type FrameHints = Pick<
 export interface DriveMonitor {
   updateSpeed(timestampMs: number, speedMps: number | null): void;
   updateMotion(timestampMs: number, reading: MotionReading): void;
+  /** A repeated or late frame is skipped: it returns the latest output, without its alert. */
   processFrame(observation: FrameObservation): MonitorOutput;
   /** Returns the noVisibility output when no frame has been analysed for 1 s, otherwise null. */
   checkFrameTimeout(timestampMs: number): MonitorOutput | null;
@@ -44,13 +41,22 @@ export interface DriveMonitor {
   getLearningProgress(): LearningProgress;
 }
 
-function getConfirmedClosingRate({
-  closingRateMps,
-  closingRateVariance,
-}: Lead): number {
-  return closingRateMps >= CLOSING_SIGMA_COUNT * Math.sqrt(closingRateVariance)
-    ? closingRateMps
-    : Math.min(closingRateMps, 0);
+const INITIAL_OUTPUT: MonitorOutput = {
+  sample: createNoVisibilitySample({timestampMs: 0, speed: null, issue: null}),
+  vehicles: [],
+  camera: null,
+};
+
+/** A timestamp that is far in the past is accepted, so one wrong timestamp cannot block all later frames. */
+function isNewFrame(
+  timestampMs: number,
+  latestFrameMs: number | null,
+): boolean {
+  const elapsedMs = timestampMs - (latestFrameMs ?? -Infinity);
+  return (
+    Number.isFinite(timestampMs) &&
+    (elapsedMs >= MIN_FRAME_INTERVAL_MS || elapsedMs < -FRAME_TIMEOUT_MS)
+  );
 }
 
 export function createDriveMonitor({
@@ -62,112 +68,61 @@ export function createDriveMonitor({
   const motionTracker = createMotionTracker();
   const roadEstimator = createRoadEstimator(calibration, bumperOffsetM);
   const issueDetector = createIssueDetector();
-  const bannerSelector = createBannerSelector(thresholdS);
-  const alertPolicy = createAlertPolicy();
-  let latestOutput: MonitorOutput | null = null;
+  const sampleBuilder = createSampleBuilder(thresholdS);
+  let output = INITIAL_OUTPUT;
   let latestFrameMs: number | null = null;
   let firstCheckMs: number | null = null;
 
-  function createBlindOutput(timestampMs: number): MonitorOutput {
-    const speed = speedTracker.getSpeed(timestampMs);
-    return {
-      sample: {
-        ...estimateGap(null, speed, null),
-        timestampMs,
-        state: 'noVisibility',
-        distanceM: null,
-        speedMps: speed?.speedMps ?? null,
-        closingRateMps: 0,
-        issue: latestOutput?.sample.issue ?? null,
-        leadBox: null,
-        alertFired: false,
-      },
-      vehicles: [],
-      camera: latestOutput?.camera ?? null,
-    };
-  }
-
-  function measureFrame(
-    observation: FrameObservation,
-    elapsedS: number,
-  ): MonitorOutput {
+  function measureFrame(observation: FrameObservation): MonitorOutput {
     const {timestampMs, statistics, camera} = observation;
+    const elapsedMs = timestampMs - (latestFrameMs ?? timestampMs);
     const speed = speedTracker.getSpeed(timestampMs);
-    const speedMps = speed?.speedMps ?? null;
-    const motion = motionTracker.getMotion(timestampMs);
-    const {vehicles, lead, isPhoneMoved} = roadEstimator.update(observation, {
-      elapsedS,
+    const {vehicles, lead} = roadEstimator.update(observation, {
+      elapsedS:
+        clamp(elapsedMs, MIN_FRAME_INTERVAL_MS, FRAME_TIMEOUT_MS) / 1000,
       speed,
-      motion,
+      motion: motionTracker.getMotion(timestampMs),
     });
     const issue = issueDetector.update({
       timestampMs,
       statistics,
-      speedMps,
-      isPhoneMoved,
+      speedMps: speed?.speedMps ?? null,
+      isPhoneMoved: roadEstimator.isPhoneMoved(),
     });
-    const gap = estimateGap(lead, speed, issue);
-    const closingRateMps = lead === null ? 0 : getConfirmedClosingRate(lead);
-    const state = bannerSelector.selectState({
-      speedMps,
-      gapS: gap.gapS,
-      issue,
-      lead: lead && {...lead, closingRateMps},
-    });
-    return {
-      sample: {
-        ...gap,
-        timestampMs,
-        state,
-        distanceM: lead?.distanceM ?? null,
-        speedMps,
-        closingRateMps: lead?.closingRateMps ?? 0,
-        issue,
-        leadBox: lead?.box ?? null,
-        alertFired: alertPolicy.shouldAlert({
-          timestampMs,
-          state,
-          speedMps,
-          closingRateMps,
-        }),
-      },
-      vehicles,
-      camera,
-    };
+    const sample = sampleBuilder.buildSample({timestampMs, lead, speed, issue});
+    return {sample, vehicles, camera};
   }
 
   return {
     updateSpeed: speedTracker.update,
     updateMotion: motionTracker.update,
     processFrame(observation) {
-      const {timestampMs} = observation;
-      if (!Number.isFinite(timestampMs)) {
-        return createBlindOutput(latestFrameMs ?? 0);
+      if (!isNewFrame(observation.timestampMs, latestFrameMs)) {
+        return {...output, sample: {...output.sample, alertFired: false}};
       }
-      const elapsedMs = clamp(
-        timestampMs - (latestFrameMs ?? timestampMs),
-        0,
-        FRAME_TIMEOUT_MS,
-      );
-      latestFrameMs = timestampMs;
-      latestOutput = measureFrame(observation, elapsedMs / 1000);
-      return latestOutput;
+      output = measureFrame(observation);
+      latestFrameMs = observation.timestampMs;
+      return output;
     },
     checkFrameTimeout(timestampMs) {
       firstCheckMs ??= timestampMs;
-      if (timestampMs - (latestFrameMs ?? firstCheckMs) >= FRAME_TIMEOUT_MS) {
-        latestOutput = createBlindOutput(timestampMs);
-        return latestOutput;
+      if (timestampMs - (latestFrameMs ?? firstCheckMs) < FRAME_TIMEOUT_MS) {
+        return null;
       }
-      return null;
+      const sample = createNoVisibilitySample({
+        timestampMs,
+        speed: speedTracker.getSpeed(timestampMs),
+        issue: output.sample.issue,
+      });
+      output = {...output, sample, vehicles: []};
+      return output;
     },
     getFrameHints() {
-      const camera = latestOutput?.camera;
-      const lead = latestOutput?.vehicles.find(vehicle => vehicle.isLead);
+      const {camera, vehicles} = output;
+      const lead = vehicles.find(vehicle => vehicle.isLead);
       return {
-        horizonRowPx: camera
-          ? computeHorizonRow(camera, roadEstimator.getMountPitchDeg())
-          : null,
+        horizonRowPx:
+          camera && computeHorizonRow(camera, roadEstimator.getMountPitchDeg()),
         leadBox: lead?.box ?? null,
         leadTrackId: lead?.trackId ?? null,
       };

@@ -1,4 +1,5 @@
-import type {Lead} from './roadEstimator';
+import {GAP_MARGIN_S} from './gapZone';
+import type {Lead} from './lead';
 import type {OwnSpeed} from './speedTracker';
 import type {CoarseGap, GapSample, Issue} from './types';
 
@@ -18,7 +19,7 @@ export type GapEstimate = Pick<
   'gapS' | 'uncertaintyS' | 'confidence' | 'coarseGap'
 >;
 
-const NO_GAP: GapEstimate = {
+export const NO_GAP: GapEstimate = {
   gapS: null,
   uncertaintyS: 0,
   confidence: 'none',
@@ -32,11 +33,18 @@ function classifyCoarseGap(gapS: number): CoarseGap {
   return gapS <= MAX_MODERATE_GAP_S ? 'moderate' : 'clear';
 }
 
-/** In word mode, gapS is the coarse gap that the word comes from. */
+function selectCoarseGap(gapS: number, previous: CoarseGap | null): CoarseGap {
+  return classifyCoarseGap(gapS - GAP_MARGIN_S) === previous
+    ? previous
+    : classifyCoarseGap(gapS);
+}
+
+/** previousWord is the same lead's in the previous frame. In word mode, gapS is the coarse gap that the word comes from. */
 export function estimateGap(
   lead: Lead | null,
   speed: OwnSpeed | null,
   issue: Issue | null,
+  previousWord: CoarseGap | null,
 ): GapEstimate {
   if (lead === null) {
     return NO_GAP;
@@ -44,7 +52,10 @@ export function estimateGap(
   if (speed === null) {
     return {
       ...NO_GAP,
-      coarseGap: classifyCoarseGap(lead.sizeDistanceM / ASSUMED_SPEED_MPS),
+      coarseGap: selectCoarseGap(
+        lead.sizeDistanceM / ASSUMED_SPEED_MPS,
+        previousWord,
+      ),
     };
   }
   if (speed.speedMps < MIN_GAP_SPEED_MPS) {
@@ -62,7 +73,7 @@ export function estimateGap(
       gapS: coarseGapS,
       uncertaintyS,
       confidence: 'none',
-      coarseGap: classifyCoarseGap(coarseGapS),
+      coarseGap: selectCoarseGap(coarseGapS, previousWord),
     };
   }
   const confidence =

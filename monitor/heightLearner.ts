@@ -1,4 +1,5 @@
-import type {GroundContact} from './groundPlane';
+import {computeContactVariance} from './groundContact';
+import type {GroundContact} from './groundContact';
 import {clamp, interpolate, toRadians} from './math';
 import type {Calibration, LearningProgress} from './types';
 
@@ -53,9 +54,8 @@ export function createHeightLearner(calibration: Calibration): HeightLearner {
   function addContact(contact: GroundContact, pitchOffsetRad: number): void {
     const x = 1 / contact.sizeRangeM;
     const y = contact.depression + pitchOffsetRad;
-    const sizeVariance =
-      contact.sizeRangeVariance * (calibration.cameraHeightM * x) ** 2;
-    const weight = 1 / (contact.depressionVariance + sizeVariance);
+    const weight =
+      1 / computeContactVariance(contact, calibration.cameraHeightM);
     sums.weight += weight;
     sums.x += weight * x;
     sums.y += weight * y;

@@ -1,76 +1,72 @@
-import type {GroundContact} from './groundPlane';
-import {clamp, computeSmoothingWeight, fuseEstimates, toDegrees} from './math';
+import {computeContactVariance} from './groundContact';
+import type {GroundContact} from './groundContact';
+import {clamp, fuseEstimates, toRadians} from './math';
 import type {Estimate} from './math';
 
-const REMOUNT_SIGMA_DEG = 1;
-const MOUNT_DRIFT_DEG2_PER_S = 0.001;
-/** The horizon leaves the mount's pitch by this much, for about this long, where the road's grade changes. */
-const ROAD_SIGMA_DEG = 0.3;
-const ROAD_TIME_CONSTANT_S = 2;
-const MAX_PITCH_DEG = 30;
+/** How far a phone sits from its calibrated pitch after it is put back in its mount. */
+const REMOUNT_SIGMA_RAD = toRadians(1);
+/** How far the mount and the car's load move the pitch in one second. */
+const DRIFT_SIGMA_RAD = toRadians(0.04);
+/** A hill ahead moves all vehicles together, by this much and for about this long. */
+const HILL_SIGMA_RAD = toRadians(0.3);
+const HILL_DURATION_S = 2;
+/** Bounds the pull of a vehicle that is not on the own road. */
+const MAX_CONTACT_ERROR_RAD = toRadians(2);
 
+/** A Kalman filter of the camera's pitch against the road, in radians and positive nose up. */
 export interface HorizonEstimator {
+  /** The contacts are measured against the current estimate. elapsedS is positive. */
   update(
     contacts: GroundContact[],
     cameraHeightM: number,
     elapsedS: number,
   ): void;
-  /** Takes the pitch change of a knock, which the vehicles then confirm or undo. */
-  shiftMount(pitchChangeDeg: number): void;
-  getMountPitch(): Estimate;
-  getPitchDeg(): number;
+  /** Restarts from a pitch that the vehicles have yet to confirm. */
+  reset(pitchRad: number): void;
+  getPitch(): Estimate;
+}
+
+function measurePitchError(
+  contact: GroundContact,
+  cameraHeightM: number,
+): Estimate {
+  const errorRad = contact.depression - cameraHeightM / contact.sizeRangeM;
+  return {
+    value: clamp(errorRad, -MAX_CONTACT_ERROR_RAD, MAX_CONTACT_ERROR_RAD),
+    variance: computeContactVariance(contact, cameraHeightM),
+  };
 }
 
 export function createHorizonEstimator(
-  calibratedPitchDeg: number,
+  initialPitchRad: number,
 ): HorizonEstimator {
-  let mount: Estimate = {
-    value: calibratedPitchDeg,
-    variance: REMOUNT_SIGMA_DEG ** 2,
-  };
-  let roadDeg = 0;
+  const initialVariance = REMOUNT_SIGMA_RAD ** 2;
+  let pitch: Estimate = {value: initialPitchRad, variance: initialVariance};
 
   return {
     update(contacts, cameraHeightM, elapsedS) {
-      mount.variance = Math.min(
-        mount.variance + MOUNT_DRIFT_DEG2_PER_S * elapsedS,
-        REMOUNT_SIGMA_DEG ** 2,
-      );
-      if (contacts.length === 0) {
-        return;
-      }
-      const error = contacts
-        .map(contact => {
-          const expectedDepression = cameraHeightM / contact.sizeRangeM;
-          return {
-            value: toDegrees(contact.depression - expectedDepression),
-            variance:
-              toDegrees(1) ** 2 *
-              (contact.depressionVariance +
-                contact.sizeRangeVariance * expectedDepression ** 2),
-          };
-        })
-        .reduce(fuseEstimates);
-      const offsetDeg = roadDeg + error.value;
-      mount = fuseEstimates(mount, {
-        value: clamp(mount.value + offsetDeg, -MAX_PITCH_DEG, MAX_PITCH_DEG),
-        variance:
-          ((error.variance + ROAD_SIGMA_DEG ** 2) * ROAD_TIME_CONSTANT_S) /
-          elapsedS,
-      });
-      roadDeg *= 1 - computeSmoothingWeight(elapsedS, ROAD_TIME_CONSTANT_S);
-    },
-    shiftMount(pitchChangeDeg) {
-      mount = {
-        value: clamp(
-          mount.value + pitchChangeDeg,
-          -MAX_PITCH_DEG,
-          MAX_PITCH_DEG,
+      pitch = {
+        value: pitch.value,
+        variance: Math.min(
+          pitch.variance + DRIFT_SIGMA_RAD ** 2 * elapsedS,
+          initialVariance,
         ),
-        variance: REMOUNT_SIGMA_DEG ** 2,
       };
+      if (contacts.length > 0) {
+        const error = contacts
+          .map(contact => measurePitchError(contact, cameraHeightM))
+          .reduce(fuseEstimates);
+        pitch = fuseEstimates(pitch, {
+          value: pitch.value + error.value,
+          variance:
+            ((error.variance + HILL_SIGMA_RAD ** 2) * HILL_DURATION_S) /
+            elapsedS,
+        });
+      }
     },
-    getMountPitch: () => mount,
-    getPitchDeg: () => mount.value + roadDeg,
+    reset(pitchRad) {
+      pitch = {value: pitchRad, variance: initialVariance};
+    },
+    getPitch: () => pitch,
   };
 }

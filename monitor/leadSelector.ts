@@ -1,59 +1,94 @@
+import {isWidthClipped} from './cameraGeometry';
+import type {LanePosition} from './lanePosition';
 import {toRadians} from './math';
-import {getRange, getScale} from './track';
+import {getClosingRate, getRange, getScale} from './track';
 import type {Track} from './track';
 
 const ENTRY_HALF_WIDTH_M = 1.5;
 const EXIT_HALF_WIDTH_M = 2.1;
-const MIN_CURVATURE_SPEED_MPS = 3;
+/** The present yaw rate does not predict the path through more of a turn than this. */
+const MAX_ENTRY_TURN_RAD = toRadians(20);
+const MIN_CROSSING_SPEED_MPS = 3;
+/** An oncoming vehicle closes faster than a stopped one would, by more than size and speed errors explain. */
 const ONCOMING_SPEED_RATIO = 1.25;
 const ONCOMING_MARGIN_MPS = 2;
 
-export interface OwnPath {
-  speedMps: number | null;
-  /** Positive to the left. */
-  yawRateDegPerS: number;
+export interface LocatedTrack {
+  track: Track;
+  position: LanePosition;
+}
+
+export interface InLaneTrack extends LocatedTrack {
+  inLaneDurationMs: number;
 }
 
 export interface LeadSelector {
-  selectLead(tracks: Track[], path: OwnPath): Track | null;
+  /** Returns the nearest track in the own lane. */
+  selectLead(
+    candidates: LocatedTrack[],
+    speedMps: number | null,
+    timestampMs: number,
+  ): InLaneTrack | null;
 }
 
-/** Returns the offset from the centre of the own lane, which bends with the yaw rate. */
-export function computeLaneOffset(track: Track, path: OwnPath): number {
-  const speedMps = Math.max(path.speedMps ?? 20, MIN_CURVATURE_SPEED_MPS);
-  const curvaturePerM = toRadians(path.yawRateDegPerS) / speedMps;
+function isOncoming(track: Track, speedMps: number | null): boolean {
+  const {value, variance} = getClosingRate(track);
   return (
-    track.lateral.positionM * getScale(track) +
-    (curvaturePerM * getRange(track) ** 2) / 2
+    speedMps !== null &&
+    value - Math.sqrt(variance) >
+      ONCOMING_SPEED_RATIO * speedMps + ONCOMING_MARGIN_MPS
   );
 }
 
-function isOncoming(track: Track, {speedMps}: OwnPath): boolean {
-  const closingMps =
-    (-track.range.velocityMps - Math.sqrt(track.range.velocityVariance)) *
-    getScale(track);
+function isCrossing({track, position}: LocatedTrack): boolean {
+  const lateralMps = track.lateral.velocityMps * getScale(track);
   return (
-    speedMps !== null &&
-    closingMps > ONCOMING_SPEED_RATIO * speedMps + ONCOMING_MARGIN_MPS
+    !position.isDrivingAway && Math.abs(lateralMps) >= MIN_CROSSING_SPEED_MPS
+  );
+}
+
+function canEnterLane(candidate: LocatedTrack): boolean {
+  const {track, position} = candidate;
+  return (
+    Math.abs(position.offsetM) < ENTRY_HALF_WIDTH_M &&
+    Math.abs(position.turnRad) < MAX_ENTRY_TURN_RAD &&
+    // A box at the frame's side is a vehicle alongside, whose range is a guess.
+    !isWidthClipped(track.levelBox) &&
+    !isCrossing(candidate)
   );
 }
 
 export function createLeadSelector(): LeadSelector {
-  let inLaneIds = new Set<number>();
+  /** By track id. */
+  let entryTimesMs = new Map<number, number>();
+
+  function isInLane(candidate: LocatedTrack): boolean {
+    return entryTimesMs.has(candidate.track.id)
+      ? Math.abs(candidate.position.offsetM) < EXIT_HALF_WIDTH_M
+      : canEnterLane(candidate);
+  }
 
   return {
-    selectLead(tracks, path) {
-      const inLaneTracks = tracks
+    selectLead(candidates, speedMps, timestampMs) {
+      const inLaneTracks = candidates
         .filter(
-          track =>
-            !isOncoming(track, path) &&
-            Math.abs(computeLaneOffset(track, path)) <
-              (inLaneIds.has(track.id)
-                ? EXIT_HALF_WIDTH_M
-                : ENTRY_HALF_WIDTH_M),
+          candidate =>
+            isInLane(candidate) && !isOncoming(candidate.track, speedMps),
         )
-        .sort((first, second) => getRange(first) - getRange(second));
-      inLaneIds = new Set(inLaneTracks.map(track => track.id));
+        .map(candidate => ({
+          ...candidate,
+          inLaneDurationMs:
+            timestampMs - (entryTimesMs.get(candidate.track.id) ?? timestampMs),
+        }))
+        .sort(
+          (first, second) => getRange(first.track) - getRange(second.track),
+        );
+      entryTimesMs = new Map(
+        inLaneTracks.map(({track, inLaneDurationMs}) => [
+          track.id,
+          timestampMs - inLaneDurationMs,
+        ]),
+      );
       return inLaneTracks[0] ?? null;
     },
   };

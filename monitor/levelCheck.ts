@@ -1,6 +1,6 @@
 import type {CameraIntrinsics} from '../vision/types';
 import {computeHorizonRow} from './cameraGeometry';
-import type {MotionReading} from './types';
+import type {Attitude, MotionReading} from './types';
 
 export const MAX_ROLL_DEG = 3;
 export const HOLD_DURATION_MS = 3000;
@@ -9,8 +9,6 @@ export const HORIZON_MIN_Y = 1 / 3;
 export const HORIZON_MAX_Y = 2 / 3;
 /** A longer interval between readings restarts the hold. */
 const MAX_READING_INTERVAL_MS = 1000;
-
-type Attitude = Pick<MotionReading, 'pitchDeg' | 'rollDeg'>;
 
 export interface LevelStatus {
   rollError: 'rightSideDown' | 'leftSideDown' | null;

@@ -1,9 +1,9 @@
 import {clamp, computeSmoothingWeight, interpolate} from './math';
+import {selectRecent} from './timeWindow';
 import type {MotionReading} from './types';
 
 /** Readings arrive before the frame that they describe, by the frame's analysis time. */
 const HISTORY_DURATION_MS = 1000;
-const MAX_HISTORY_LENGTH = 200;
 const YAW_RATE_TIME_CONSTANT_S = 0.3;
 /** Slower changes of pitch are the road's grade, which the vehicles ahead share. */
 const GRADE_TIME_CONSTANT_S = 1;
@@ -15,11 +15,13 @@ export interface OwnMotion extends MotionReading {
   timestampMs: number;
   /** The car's short-term pitch against the road. */
   bodyPitchDeg: number;
+  /** Smoothed, so that steering corrections bend the lane less. */
+  meanYawRateDegPerS: number;
 }
 
 export interface MotionTracker {
   update(timestampMs: number, reading: MotionReading): void;
-  /** Returns the motion nearest to timestampMs, with a smoothed yaw rate; null without a recent reading. */
+  /** Returns the motion nearest to timestampMs, or null without a recent reading. */
   getMotion(timestampMs: number): OwnMotion | null;
 }
 
@@ -41,8 +43,8 @@ function smoothReading(
   return {
     ...reading,
     timestampMs,
-    yawRateDegPerS: interpolate(
-      previous.yawRateDegPerS,
+    meanYawRateDegPerS: interpolate(
+      previous.meanYawRateDegPerS,
       reading.yawRateDegPerS,
       computeSmoothingWeight(elapsedS, YAW_RATE_TIME_CONSTANT_S),
     ),
@@ -58,17 +60,16 @@ export function createMotionTracker(): MotionTracker {
       if (!Number.isFinite(timestampMs) || !isReadingValid(reading)) {
         return;
       }
-      history = history
-        .filter(
-          motion =>
-            motion.timestampMs <= timestampMs &&
-            timestampMs - motion.timestampMs <= HISTORY_DURATION_MS,
-        )
-        .slice(-MAX_HISTORY_LENGTH);
+      history = selectRecent(history, timestampMs, HISTORY_DURATION_MS);
       const previous = history.at(-1);
       history.push(
         previous === undefined
-          ? {...reading, timestampMs, bodyPitchDeg: 0}
+          ? {
+              ...reading,
+              timestampMs,
+              bodyPitchDeg: 0,
+              meanYawRateDegPerS: reading.yawRateDegPerS,
+            }
           : smoothReading(previous, timestampMs, reading),
       );
     },

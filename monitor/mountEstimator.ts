@@ -1,20 +1,26 @@
-import type {GroundContact} from './groundPlane';
+import {MIN_GAP_SPEED_MPS} from './gapEstimate';
+import type {GroundContact} from './groundContact';
 import {createHorizonEstimator} from './horizonEstimator';
-import {createKnockDetector, isAccelerating} from './knockDetector';
-import type {Attitude} from './knockDetector';
-import {clamp, interpolate} from './math';
+import {createKnockDetector} from './knockDetector';
+import {
+  computeSmoothingWeight,
+  interpolate,
+  toDegrees,
+  toRadians,
+} from './math';
 import type {OwnMotion} from './motionTracker';
 import type {OwnSpeed} from './speedTracker';
-import type {Calibration} from './types';
+import type {Attitude} from './types';
 
 const MAX_MOUNT_OFFSET_DEG = 4;
-/** Roll is averaged over this much steady driving, which evens out the road's camber. */
-const ROLL_AVERAGING_S = 30;
-/** The calibrated roll counts as this much driving. */
-const CALIBRATED_ROLL_WEIGHT_S = 2;
-const MIN_ROLL_SPEED_MPS = 5;
-const MAX_ROLL_DEG = 30;
+/** No road is steeper, so beyond it gravity alone shows that the phone has moved. */
+const MAX_ROAD_TILT_DEG = 20;
+/** Long enough to even out the road's camber. */
+const ROLL_TIME_CONSTANT_S = 60;
+/** Above this, braking or a bend may tilt the gravity reading by degrees. */
+const MAX_ACCELERATION_MPS2 = 1.2;
 
+/** Estimates the phone's attitude against the car. */
 export interface MountEstimator {
   updateMotion(
     motion: OwnMotion,
@@ -24,43 +30,84 @@ export interface MountEstimator {
   updateContacts(
     contacts: GroundContact[],
     cameraHeightM: number,
+    speed: OwnSpeed | null,
     elapsedS: number,
   ): void;
   getAttitude(): Attitude;
+  /** In rad². */
   getPitchVariance(): number;
   isMoved(): boolean;
 }
 
-/** Estimates the phone's attitude against the car. */
-export function createMountEstimator(calibration: Calibration): MountEstimator {
-  const horizon = createHorizonEstimator(calibration.pitchDeg);
+function isAccelerating(motion: OwnMotion, speed: OwnSpeed | null): boolean {
+  const lateralMps2 =
+    (speed?.speedMps ?? 0) * toRadians(motion.meanYawRateDegPerS);
+  return (
+    Math.hypot(speed?.accelerationMps2 ?? 0, lateralMps2) >
+    MAX_ACCELERATION_MPS2
+  );
+}
+
+/** A standing car sees one slope for a long time, which would pass for the mount's. */
+function isStanding(speed: OwnSpeed | null): boolean {
+  return speed !== null && speed.speedMps < MIN_GAP_SPEED_MPS;
+}
+
+function computeAttitudeOffset(first: Attitude, second: Attitude): number {
+  return Math.max(
+    Math.abs(first.pitchDeg - second.pitchDeg),
+    Math.abs(first.rollDeg - second.rollDeg),
+  );
+}
+
+export function createMountEstimator(calibrated: Attitude): MountEstimator {
+  const horizon = createHorizonEstimator(toRadians(calibrated.pitchDeg));
   const knockDetector = createKnockDetector();
-  let rollDeg = calibration.rollDeg;
-  let rollWeightS = CALIBRATED_ROLL_WEIGHT_S;
+  let rollDeg = calibrated.rollDeg;
+
+  function getAttitude(): Attitude {
+    return {pitchDeg: toDegrees(horizon.getPitch().value), rollDeg};
+  }
+
+  function resetAttitude(attitude: Attitude): void {
+    horizon.reset(toRadians(attitude.pitchDeg));
+    rollDeg = attitude.rollDeg;
+    knockDetector.reset();
+  }
 
   return {
     updateMotion(motion, speed, elapsedS) {
-      const knock = knockDetector.update(motion, speed);
-      if (knock !== null) {
-        horizon.shiftMount(knock.pitchDeg);
-        rollDeg += knock.rollDeg;
+      if (isAccelerating(motion, speed)) {
+        knockDetector.reset();
+        return;
       }
-      if (
-        speed !== null &&
-        speed.speedMps >= MIN_ROLL_SPEED_MPS &&
-        !isAccelerating(motion, speed)
-      ) {
-        rollWeightS = Math.min(rollWeightS + elapsedS, ROLL_AVERAGING_S);
-        rollDeg = interpolate(rollDeg, motion.rollDeg, elapsedS / rollWeightS);
+      const attitude = getAttitude();
+      const knock = knockDetector.update(motion);
+      if (computeAttitudeOffset(motion, attitude) > MAX_ROAD_TILT_DEG) {
+        resetAttitude(motion);
+      } else if (knock !== null) {
+        resetAttitude({
+          pitchDeg: attitude.pitchDeg + knock.pitchDeg,
+          rollDeg: rollDeg + knock.rollDeg,
+        });
+      } else if (!isStanding(speed)) {
+        rollDeg = interpolate(
+          rollDeg,
+          motion.rollDeg,
+          computeSmoothingWeight(elapsedS, ROLL_TIME_CONSTANT_S),
+        );
       }
-      rollDeg = clamp(rollDeg, -MAX_ROLL_DEG, MAX_ROLL_DEG);
     },
-    updateContacts: horizon.update,
-    getAttitude: () => ({pitchDeg: horizon.getPitchDeg(), rollDeg}),
-    getPitchVariance: () => horizon.getMountPitch().variance,
+    updateContacts(contacts, cameraHeightM, speed, elapsedS) {
+      horizon.update(
+        isStanding(speed) ? [] : contacts,
+        cameraHeightM,
+        elapsedS,
+      );
+    },
+    getAttitude,
+    getPitchVariance: () => horizon.getPitch().variance,
     isMoved: () =>
-      Math.abs(horizon.getMountPitch().value - calibration.pitchDeg) >
-        MAX_MOUNT_OFFSET_DEG ||
-      Math.abs(rollDeg - calibration.rollDeg) > MAX_MOUNT_OFFSET_DEG,
+      computeAttitudeOffset(getAttitude(), calibrated) > MAX_MOUNT_OFFSET_DEG,
   };
 }

@@ -1,55 +1,56 @@
-import type {Box, FrameObservation} from '../vision/types';
-import {clipBox} from './cameraGeometry';
-import type {RoadView} from './cameraGeometry';
-import {
-  estimateLogScale,
-  findGroundContacts,
-  measureGroundScale,
-} from './groundPlane';
+import type {FrameObservation} from '../vision/types';
+import {createRoadView} from './cameraGeometry';
+import {ASSUMED_SPEED_MPS} from './gapEstimate';
+import {findGroundContacts} from './groundContact';
 import {createHeightLearner} from './heightLearner';
-import {computeLaneOffset, createLeadSelector} from './leadSelector';
+import {computeLanePosition} from './lanePosition';
+import {computeBumperDistance, measureLead} from './lead';
+import type {Lead} from './lead';
+import {createLeadSelector} from './leadSelector';
 import {toRadians} from './math';
 import type {OwnMotion} from './motionTracker';
 import {createMountEstimator} from './mountEstimator';
 import type {OwnSpeed} from './speedTracker';
-import {getNominalRange, getRange, getScale} from './track';
-import type {Track} from './track';
+import {getRange} from './track';
+import type {FrameStep, Track} from './track';
 import {createTracker} from './tracker';
 import type {Calibration, LearningProgress, TrackedVehicle} from './types';
-import {computeScalePrior} from './vehicleSize';
-
-const UNLEARNED_RANGE_SIGMA = 0.04;
-
-export interface Lead {
-  trackId: number;
-  box: Box;
-  distanceM: number;
-  distanceVariance: number;
-  /** From the box's size alone, which holds when the ground plane does not. */
-  sizeDistanceM: number;
-  closingRateMps: number;
-  closingRateVariance: number;
-}
-
-export interface RoadEstimate {
-  vehicles: TrackedVehicle[];
-  lead: Lead | null;
-  isPhoneMoved: boolean;
-}
+import {addGroundContact, estimateLogScale} from './vehicleScale';
 
 export interface FrameContext {
+  /** Since the previous frame; positive. */
   elapsedS: number;
   speed: OwnSpeed | null;
   motion: OwnMotion | null;
 }
 
+export interface RoadEstimate {
+  vehicles: TrackedVehicle[];
+  lead: Lead | null;
+}
+
+/** Turns boxes into vehicles with distances, and selects the lead. */
 export interface RoadEstimator {
   update(observation: FrameObservation, context: FrameContext): RoadEstimate;
+  isPhoneMoved(): boolean;
   getMountPitchDeg(): number;
   getLearningProgress(): LearningProgress;
 }
 
-/** Turns boxes into vehicles with distances, and selects the lead. */
+function computeFrameStep(
+  {elapsedS, motion}: FrameContext,
+  previousMotion: OwnMotion | null,
+): FrameStep {
+  if (motion === null || previousMotion === null) {
+    return {elapsedS, pitchRad: 0, yawRad: 0};
+  }
+  return {
+    elapsedS,
+    pitchRad: toRadians(motion.pitchDeg - previousMotion.pitchDeg),
+    yawRad: toRadians(motion.yawRateDegPerS) * elapsedS,
+  };
+}
+
 export function createRoadEstimator(
   calibration: Calibration,
   bumperOffsetM: number,
@@ -59,115 +60,104 @@ export function createRoadEstimator(
   const heightLearner = createHeightLearner(calibration);
   const leadSelector = createLeadSelector();
   let previousMotion: OwnMotion | null = null;
-  let undetectedS = 0;
+  let sinceDetectionS = 0;
 
-  function createView(
-    {camera, cropBox}: FrameObservation,
-    motion: OwnMotion | null,
-  ): RoadView {
+  function updateTracks(
+    observation: FrameObservation,
+    context: FrameContext,
+  ): Track[] {
     const {pitchDeg, rollDeg} = mount.getAttitude();
-    const aboveHoodBox: Box = [
-      0,
-      0,
-      camera.widthPx,
-      calibration.hoodLineY * camera.heightPx,
-    ];
-    return {
-      camera,
-      pitchDeg: pitchDeg + (motion?.bodyPitchDeg ?? 0),
+    const view = createRoadView(observation, calibration, {
+      pitchDeg: pitchDeg + (context.motion?.bodyPitchDeg ?? 0),
       rollDeg,
-      laneCenterX: calibration.laneCenterX,
-      visibleBox: clipBox(cropBox, aboveHoodBox) ?? aboveHoodBox,
-    };
+    });
+    const step = computeFrameStep(context, previousMotion);
+    previousMotion = context.motion;
+    return tracker.update(observation, view, step);
   }
 
-  function describeLead(track: Track, box: Box): Lead {
-    const scale = getScale(track);
-    const rangeM = getRange(track);
-    const prior = computeScalePrior(track.label, track.shape.value);
-    const unlearnedVariance = heightLearner.getProgress().isComplete
-      ? 0
-      : UNLEARNED_RANGE_SIGMA ** 2;
+  /** The vehicles locate the ground plane, and it corrects each vehicle's assumed size. */
+  function updateGroundPlane(
+    tracks: Track[],
+    timestampMs: number,
+    speed: OwnSpeed | null,
+    elapsedS: number,
+  ): void {
+    const contacts = findGroundContacts(tracks, timestampMs);
+    const pitchOffsetRad = toRadians(
+      mount.getAttitude().pitchDeg - calibration.pitchDeg,
+    );
+    heightLearner.update(
+      contacts,
+      pitchOffsetRad,
+      speed?.speedMps ?? null,
+      elapsedS,
+    );
+    const plane = {
+      cameraHeightM: heightLearner.getProgress().cameraHeightM,
+      cameraHeightVariance: heightLearner.getHeightVariance(),
+      horizonVariance: mount.getPitchVariance(),
+    };
+    contacts.forEach(contact => addGroundContact(contact, plane, elapsedS));
+    for (const track of tracks) {
+      track.logScale = estimateLogScale(track, plane);
+    }
+    mount.updateContacts(contacts, plane.cameraHeightM, speed, elapsedS);
+  }
+
+  function locateVehicles(
+    tracks: Track[],
+    timestampMs: number,
+    {speed, motion}: FrameContext,
+  ): RoadEstimate {
+    const path = {
+      speedMps: speed?.speedMps ?? ASSUMED_SPEED_MPS,
+      yawRateDegPerS: motion?.meanYawRateDegPerS ?? 0,
+    };
+    const candidates = tracks.map(track => ({
+      track,
+      position: computeLanePosition(track, path),
+    }));
+    const lead = leadSelector.selectLead(
+      candidates,
+      speed?.speedMps ?? null,
+      timestampMs,
+    );
     return {
-      trackId: track.id,
-      box,
-      distanceM: Math.max(rangeM - bumperOffsetM, 0),
-      distanceVariance:
-        (track.logScale.variance + unlearnedVariance) * rangeM ** 2 +
-        track.range.positionVariance * scale ** 2,
-      sizeDistanceM: Math.max(
-        getNominalRange(track) * Math.exp(prior.value) - bumperOffsetM,
-        0,
-      ),
-      closingRateMps: -track.range.velocityMps * scale,
-      closingRateVariance: track.range.velocityVariance * scale ** 2,
+      vehicles: candidates.map(({track, position}) => ({
+        trackId: track.id,
+        box: track.box,
+        label: track.label,
+        distanceM: computeBumperDistance(getRange(track), bumperOffsetM),
+        lateralOffsetM: position.offsetM,
+        isLead: track === lead?.track,
+      })),
+      lead:
+        lead &&
+        measureLead(lead, {
+          bumperOffsetM,
+          speedMps: speed?.speedMps ?? null,
+          isHeightLearned: heightLearner.getProgress().isComplete,
+        }),
     };
   }
 
   return {
-    update(observation, {elapsedS, speed, motion}) {
+    update(observation, context) {
+      const {timestampMs, detections} = observation;
+      const {elapsedS, speed, motion} = context;
       if (motion !== null) {
         mount.updateMotion(motion, speed, elapsedS);
       }
-      const view = createView(observation, motion);
-      const pitchChangeDeg =
-        motion && previousMotion
-          ? motion.pitchDeg - previousMotion.pitchDeg
-          : 0;
-      previousMotion = motion;
-      const tracks = tracker
-        .update(
-          observation,
-          view,
-          elapsedS,
-          toRadians(pitchChangeDeg) * view.camera.focalLengthPx,
-        )
-        .filter(track => clipBox(track.box, view.visibleBox) !== null);
-
-      const contacts = findGroundContacts(tracks, observation.timestampMs);
-      const speedMps = speed?.speedMps ?? null;
-      heightLearner.update(
-        contacts,
-        toRadians(mount.getAttitude().pitchDeg - calibration.pitchDeg),
-        speedMps,
-        elapsedS,
-      );
-      undetectedS += elapsedS;
-      if (observation.detections !== null && undetectedS > 0) {
-        const {cameraHeightM} = heightLearner.getProgress();
-        for (const contact of contacts) {
-          measureGroundScale(
-            contact,
-            cameraHeightM,
-            mount.getPitchVariance() * toRadians(1) ** 2,
-            undetectedS,
-          );
-        }
-        mount.updateContacts(contacts, cameraHeightM, undetectedS);
-        undetectedS = 0;
+      const tracks = updateTracks(observation, context);
+      sinceDetectionS += elapsedS;
+      if (detections !== null) {
+        updateGroundPlane(tracks, timestampMs, speed, sinceDetectionS);
+        sinceDetectionS = 0;
       }
-      for (const track of tracks) {
-        track.logScale = estimateLogScale(
-          track,
-          heightLearner.getHeightVariance(),
-        );
-      }
-
-      const path = {speedMps, yawRateDegPerS: motion?.yawRateDegPerS ?? 0};
-      const leadTrack = leadSelector.selectLead(tracks, path);
-      return {
-        vehicles: tracks.map(track => ({
-          trackId: track.id,
-          box: track.box,
-          label: track.label,
-          distanceM: Math.max(getRange(track) - bumperOffsetM, 0),
-          lateralOffsetM: computeLaneOffset(track, path),
-          isLead: track === leadTrack,
-        })),
-        lead: leadTrack && describeLead(leadTrack, leadTrack.box),
-        isPhoneMoved: mount.isMoved(),
-      };
+      return locateVehicles(tracks, timestampMs, context);
     },
+    isPhoneMoved: mount.isMoved,
     getMountPitchDeg: () => mount.getAttitude().pitchDeg,
     getLearningProgress: heightLearner.getProgress,
   };

@@ -4,7 +4,7 @@ import type {
   LeadAlignment,
   VehicleLabel,
 } from '../vision/types';
-import {computeHorizonRow, levelBox} from './cameraGeometry';
+import {computeHorizonRow, computeLevelBox} from './cameraGeometry';
 import type {LevelBox, RoadView} from './cameraGeometry';
 import {fuseEstimates} from './math';
 import type {Estimate} from './math';
@@ -12,6 +12,7 @@ import {
   computeNominalRange,
   computeScalePrior,
   INITIAL_SHAPE,
+  measureLateralPosition,
   measureShape,
   measureSize,
 } from './vehicleSize';
@@ -29,7 +30,7 @@ const LATERAL_ACCELERATION_DENSITY = 3;
 const INITIAL_RANGE_RATE: Estimate = {value: 0, variance: 15 ** 2};
 const INITIAL_LATERAL_RATE: Estimate = {value: 0, variance: 3 ** 2};
 const LATERAL_NOISE_M = 0.15;
-const SCALE_RATIO_NOISE = 0.015;
+const SCALE_RATIO_NOISE = 0.007;
 const MIN_RANGE_M = 1;
 
 /** One vehicle over time. Its filters hold nominal lengths, so a change of scale is not a motion. */
@@ -39,7 +40,6 @@ export interface Track {
   label: VehicleLabel;
   labelScores: Record<VehicleLabel, number>;
   detectionCount: number;
-  firstDetectedMs: number;
   lastDetectedMs: number;
   /** The latest detection or alignment. */
   lastSeenMs: number;
@@ -61,7 +61,7 @@ export function createTrack(
   view: RoadView,
   timestampMs: number,
 ): Track {
-  const level = levelBox(box, view);
+  const level = computeLevelBox(box, view);
   const size = measureSize(level);
   const shape = fuseEstimates(INITIAL_SHAPE, measureShape(size));
   const range = computeNominalRange(size, shape.value);
@@ -71,14 +71,16 @@ export function createTrack(
     label,
     labelScores: {car: 0, truck: 0, motorcycle: 0, [label]: score},
     detectionCount: 1,
-    firstDetectedMs: timestampMs,
     lastDetectedMs: timestampMs,
     lastSeenMs: timestampMs,
     levelBox: level,
     shape,
     range: createVelocityFilter(range, INITIAL_RANGE_RATE),
     lateral: createVelocityFilter(
-      {value: size.bearing * range.value, variance: LATERAL_NOISE_M ** 2},
+      {
+        value: measureLateralPosition(level, range.value),
+        variance: LATERAL_NOISE_M ** 2,
+      },
       INITIAL_LATERAL_RATE,
     ),
     logScale: computeScalePrior(label, shape.value),
@@ -99,30 +101,51 @@ export function getRange(track: Track): number {
   return getNominalRange(track) * getScale(track);
 }
 
-/** Advances the filters, and moves the box with them and with the camera's pitch. */
+/** Positive when closing. */
+export function getClosingRate(track: Track): Estimate {
+  const scale = getScale(track);
+  return {
+    value: -track.range.velocityMps * scale,
+    variance: track.range.velocityVariance * scale ** 2,
+  };
+}
+
+/** The camera's rotation since the previous frame. */
+export interface FrameStep {
+  elapsedS: number;
+  /** Positive nose up. */
+  pitchRad: number;
+  /** Positive to the left. */
+  yawRad: number;
+}
+
+/** Advances the filters, and moves the box with them and with the camera's rotation. */
 export function predictTrack(
   track: Track,
   view: RoadView,
-  elapsedS: number,
-  pitchShiftPx: number,
+  {elapsedS, pitchRad, yawRad}: FrameStep,
 ): void {
   const previousRangeM = getNominalRange(track);
+  const previousLateralM = track.lateral.positionM;
   predictFilter(track.range, elapsedS, RANGE_ACCELERATION_DENSITY);
   predictFilter(track.lateral, elapsedS, LATERAL_ACCELERATION_DENSITY);
+  track.range.positionM -= yawRad * previousLateralM;
+  track.lateral.positionM += yawRad * previousRangeM;
   const rangeM = getNominalRange(track);
 
-  const {camera} = view;
+  const {focalLengthPx} = view.camera;
   const zoom = previousRangeM / rangeM;
-  const originXPx = view.laneCenterX * camera.widthPx;
-  const originYPx = computeHorizonRow(camera, view.pitchDeg);
-  const lateralShiftPx =
-    (camera.focalLengthPx * track.lateral.velocityMps * elapsedS) / rangeM;
+  const originXPx = view.laneCenterXPx;
+  const originYPx = computeHorizonRow(view.camera, view.pitchDeg);
+  const shiftXPx =
+    (focalLengthPx * (track.lateral.positionM - previousLateralM)) / rangeM;
+  const shiftYPx = focalLengthPx * pitchRad;
   const [left, top, right, bottom] = track.box;
   track.box = [
-    originXPx + (left - originXPx) * zoom + lateralShiftPx,
-    originYPx + (top + pitchShiftPx - originYPx) * zoom,
-    originXPx + (right - originXPx) * zoom + lateralShiftPx,
-    originYPx + (bottom + pitchShiftPx - originYPx) * zoom,
+    originXPx + (left - originXPx) * zoom + shiftXPx,
+    originYPx + (top + shiftYPx - originYPx) * zoom,
+    originXPx + (right - originXPx) * zoom + shiftXPx,
+    originYPx + (bottom + shiftYPx - originYPx) * zoom,
   ];
 }
 
@@ -141,12 +164,12 @@ export function applyDetection(
     track.label = label;
   }
 
-  track.levelBox = levelBox(box, view);
+  track.levelBox = computeLevelBox(box, view);
   const size = measureSize(track.levelBox);
   track.shape = fuseEstimates(track.shape, measureShape(size));
   correctPosition(track.range, computeNominalRange(size, track.shape.value));
   correctPosition(track.lateral, {
-    value: size.bearing * getNominalRange(track),
+    value: measureLateralPosition(track.levelBox, getNominalRange(track)),
     variance: LATERAL_NOISE_M ** 2,
   });
 }
@@ -154,7 +177,7 @@ export function applyDetection(
 /** The change in image scale measures the range rate directly. */
 export function applyAlignment(
   track: Track,
-  {box, scaleRatio, intervalMs}: LeadAlignment,
+  {box, scaleRatio, scaleSigma, intervalMs}: LeadAlignment,
   timestampMs: number,
 ): void {
   const rangePerIntervalMps = getNominalRange(track) / (intervalMs / 1000);
@@ -162,6 +185,7 @@ export function applyAlignment(
   track.lastSeenMs = timestampMs;
   correctVelocity(track.range, {
     value: (1 - scaleRatio) * rangePerIntervalMps,
-    variance: (SCALE_RATIO_NOISE * rangePerIntervalMps) ** 2,
+    variance:
+      (SCALE_RATIO_NOISE ** 2 + 3 * scaleSigma ** 2) * rangePerIntervalMps ** 2,
   });
 }

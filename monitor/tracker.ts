@@ -1,6 +1,6 @@
 import {computeIou, getBoxWidth} from '../vision/box';
 import type {Detection, FrameObservation, LeadAlignment} from '../vision/types';
-import {clipBox} from './cameraGeometry';
+import {findVisiblePart} from './cameraGeometry';
 import type {RoadView} from './cameraGeometry';
 import {
   applyAlignment,
@@ -8,7 +8,7 @@ import {
   createTrack,
   predictTrack,
 } from './track';
-import type {Track} from './track';
+import type {FrameStep, Track} from './track';
 
 const MIN_START_SCORE = 0.5;
 /** A near vehicle scores low, so a box of this share of the crop's width starts a track at any score. */
@@ -26,14 +26,13 @@ export interface Tracker {
   update(
     observation: FrameObservation,
     view: RoadView,
-    elapsedS: number,
-    pitchShiftPx: number,
+    step: FrameStep,
   ): Track[];
 }
 
 function clipDetections(detections: Detection[], view: RoadView): Detection[] {
   return detections.flatMap(detection => {
-    const box = clipBox(detection.box, view.visibleBox);
+    const box = findVisiblePart(detection.box, view);
     return box !== null && Number.isFinite(detection.score)
       ? [{...detection, box}]
       : [];
@@ -42,9 +41,10 @@ function clipDetections(detections: Detection[], view: RoadView): Detection[] {
 
 function isAlignmentValid(alignment: LeadAlignment, view: RoadView): boolean {
   return (
-    clipBox(alignment.box, view.visibleBox) !== null &&
+    findVisiblePart(alignment.box, view) !== null &&
     alignment.intervalMs >= 1 &&
     Number.isFinite(alignment.intervalMs) &&
+    alignment.scaleSigma < 1 &&
     Math.abs(Math.log(alignment.scaleRatio)) < Math.log(MAX_SCALE_RATIO)
   );
 }
@@ -111,18 +111,13 @@ export function createTracker(): Tracker {
   }
 
   return {
-    update(
-      {timestampMs, detections, leadAlignment},
-      view,
-      elapsedS,
-      pitchShiftPx,
-    ) {
+    update({timestampMs, detections, leadAlignment}, view, step) {
       tracks = tracks.filter(
         track =>
           timestampMs >= track.lastSeenMs && isCurrent(track, timestampMs),
       );
       for (const track of tracks) {
-        predictTrack(track, view, elapsedS, pitchShiftPx);
+        predictTrack(track, view, step);
         if (
           leadAlignment?.trackId === track.id &&
           isAlignmentValid(leadAlignment, view)
@@ -130,6 +125,9 @@ export function createTracker(): Tracker {
           applyAlignment(track, leadAlignment, timestampMs);
         }
       }
+      tracks = tracks.filter(
+        track => findVisiblePart(track.box, view) !== null,
+      );
       if (detections !== null) {
         addDetections(clipDetections(detections, view), view, timestampMs);
       }

@@ -1,4 +1,5 @@
 import {MIN_GAP_SPEED_MPS} from './gapEstimate';
+import {selectRecent} from './timeWindow';
 
 /** A tunnel begins when luma falls to this share of its recent maximum. */
 const ENTRY_LUMA_RATIO = 0.35;
@@ -24,17 +25,6 @@ interface LumaSample {
   meanLuma: number;
 }
 
-function isWithin(
-  sample: LumaSample,
-  timestampMs: number,
-  durationMs: number,
-): boolean {
-  return (
-    sample.timestampMs < timestampMs &&
-    timestampMs - sample.timestampMs <= durationMs
-  );
-}
-
 export function createTunnelDetector(): TunnelDetector {
   let recentSamples: LumaSample[] = [];
   /** The time of entry, and the luma outside. */
@@ -42,8 +32,10 @@ export function createTunnelDetector(): TunnelDetector {
 
   return {
     update(timestampMs, meanLuma, speedMps) {
-      recentSamples = recentSamples.filter(sample =>
-        isWithin(sample, timestampMs, DROP_DURATION_MS),
+      recentSamples = selectRecent(
+        recentSamples,
+        timestampMs,
+        DROP_DURATION_MS,
       );
       const outsideLuma = Math.max(
         ...recentSamples.map(sample => sample.meanLuma),
@@ -52,7 +44,7 @@ export function createTunnelDetector(): TunnelDetector {
 
       if (entry !== null) {
         const isInside =
-          isWithin(entry, timestampMs, MAX_TUNNEL_DURATION_MS) &&
+          timestampMs - entry.timestampMs <= MAX_TUNNEL_DURATION_MS &&
           meanLuma < EXIT_LUMA_RATIO * entry.meanLuma;
         entry = isInside ? entry : null;
       } else if (

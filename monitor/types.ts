@@ -12,12 +12,15 @@ export type GapZone = 'safe' | 'followingClose' | 'closingFast';
 export type BannerState =
   GapZone | 'clearRoad' | 'slowTraffic' | 'distanceOnly' | 'noVisibility';
 
-/** The camera's attitude against gravity, so it includes the road's grade. */
-export interface MotionReading {
+export interface Attitude {
   /** Positive nose up. */
   pitchDeg: number;
   /** Positive right side down. */
   rollDeg: number;
+}
+
+/** The camera's attitude against gravity, so it includes the road's grade. */
+export interface MotionReading extends Attitude {
   /** Positive to the left. */
   yawRateDegPerS: number;
 }

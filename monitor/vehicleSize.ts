@@ -1,4 +1,5 @@
 import type {VehicleLabel} from '../vision/types';
+import {isWidthClipped} from './cameraGeometry';
 import type {LevelBox} from './cameraGeometry';
 import {clamp, fuseEstimates} from './math';
 import type {Estimate} from './math';
@@ -18,7 +19,7 @@ const CAR: SizePrior = {
   widthM: 1.78,
   heightM: 1.55,
   widthSigma: 0.08,
-  heightSigma: 0.1,
+  heightSigma: 0.08,
 };
 const VAN: SizePrior = {
   widthM: 1.95,
@@ -50,14 +51,15 @@ const SIDE_WIDTH_SIGMA = 0.5;
 /** A clipped dimension gives only a bound, so it has almost no weight. */
 const CLIPPED_VARIANCE = 1;
 
+/** A shape that is unusual for its class makes the size less certain, by this share of the difference. */
+const SHAPE_SIGMA_RATIO = 0.5;
+
 export const INITIAL_SHAPE: Estimate = {value: 0, variance: 0.3 ** 2};
 
 /** The natural logarithm of the nominal range in metres, from each dimension of a box. */
 export interface SizeMeasurement {
   fromWidth: Estimate;
   fromHeight: Estimate;
-  /** The centre of the vehicle's rear, as lateral position over range. */
-  bearing: number;
 }
 
 function computeSizeVariance(size: number): number {
@@ -74,7 +76,7 @@ export function measureSize(box: LevelBox): SizeMeasurement {
   return {
     fromWidth: {
       value: Math.log(widthRangeM),
-      variance: box.isWidthClipped
+      variance: isWidthClipped(box)
         ? CLIPPED_VARIANCE
         : computeSizeVariance(boxWidth) + sideVariance,
     },
@@ -84,9 +86,20 @@ export function measureSize(box: LevelBox): SizeMeasurement {
         ? CLIPPED_VARIANCE
         : computeSizeVariance(box.height),
     },
-    bearing:
-      (box.left + box.right + (innerEdge * CAR_LENGTH_M) / widthRangeM) / 2,
   };
+}
+
+/** Returns the nominal position of the vehicle's centre line, positive to the right. */
+export function measureLateralPosition(box: LevelBox, rangeM: number): number {
+  // The edge that is nearer to the camera's axis is the vehicle's front corner.
+  const leftM = box.left * (box.left > 0 ? rangeM + CAR_LENGTH_M : rangeM);
+  const rightM = box.right * (box.right < 0 ? rangeM + CAR_LENGTH_M : rangeM);
+  if (box.isLeftClipped === box.isRightClipped) {
+    return (leftM + rightM) / 2;
+  }
+  return box.isLeftClipped
+    ? Math.min(rightM - CAR.widthM / 2, (leftM + rightM) / 2)
+    : Math.max(leftM + CAR.widthM / 2, (leftM + rightM) / 2);
 }
 
 /** A shape is the logarithm of a vehicle's height-to-width ratio over a typical car's. */
@@ -127,7 +140,7 @@ export function computeScalePrior(
   shape: number,
 ): Estimate {
   const prior = selectSizePrior(label, shape);
-  return fuseEstimates(
+  const {value, variance} = fuseEstimates(
     {
       value: Math.log(prior.widthM / CAR.widthM) + shape / 2,
       variance: prior.widthSigma ** 2,
@@ -137,4 +150,9 @@ export function computeScalePrior(
       variance: prior.heightSigma ** 2,
     },
   );
+  const typicalShape = Math.log(
+    prior.heightM / CAR.heightM / (prior.widthM / CAR.widthM),
+  );
+  const shapeVariance = (SHAPE_SIGMA_RATIO * (shape - typicalShape)) ** 2;
+  return {value, variance: variance + shapeVariance};
 }
