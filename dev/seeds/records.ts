@@ -3,22 +3,19 @@ import {PRODUCT_IDS, type Entitlement} from '../../services/billing';
 import type {DriveCheckpoint} from '../../store/checkpoint';
 import type {Drive} from '../../store/drives';
 import type {Vehicle} from '../../store/vehicles';
+import {SCENE_CALIBRATION} from '../simulation/projection';
 
 const VEHICLE_ID = 'vehicle-1';
 const STARTED_AT = '2027-01-04T08:12:00.000Z';
 const ENDED_AT = '2027-01-04T08:46:00.000Z';
 
+/** Calibrated for the mount of the simulated scenes. */
 export function createVehicle(overrides: Partial<Vehicle> = {}): Vehicle {
   return {
     id: VEHICLE_ID,
     name: 'Blue Golf',
     driveSide: 'left',
-    cameraHeightM: 1.25,
-    pitchDeg: 0,
-    rollDeg: 0,
-    hoodLineY: 1,
-    laneCenterX: 0.5,
-    learnedDurationS: 30,
+    ...SCENE_CALIBRATION,
     calibratedAt: '2027-01-03T10:00:00.000Z',
     isActive: true,
     ...overrides,

@@ -25,6 +25,11 @@ const STATES: Record<string, PreviewOptions> = {
     seed: createHistorySeed(14, {settings: {highContrast: true}}),
   },
   'history-small': {seed: createHistorySeed(14), phoneName: 'small'},
+  'history-small-large-text': {
+    seed: createHistorySeed(14),
+    phoneName: 'small',
+    device: {fontScale: 2},
+  },
   'history-large-text': {seed: createHistorySeed(14), device: {fontScale: 2}},
 };
 

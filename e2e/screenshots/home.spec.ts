@@ -34,6 +34,11 @@ const STATES: Record<string, PreviewOptions> = {
     }),
   },
   'home-small': {seed: createHistorySeed(12), phoneName: 'small'},
+  'home-small-large-text': {
+    seed: createHistorySeed(12),
+    phoneName: 'small',
+    device: {fontScale: 2},
+  },
   'home-large-text': {seed: createHistorySeed(12), device: {fontScale: 2}},
 };
 

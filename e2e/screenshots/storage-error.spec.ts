@@ -8,7 +8,7 @@ test('storage that is corrupt, then unreadable', async ({page}) => {
 
   await screen.getByRole('button', {name: 'Continue without it'}).click();
   await saveThemedScreenshots(page, 'storage-corrupt-confirmation');
-  await page.getByText('Cancel').click();
+  await page.getByRole('button', {name: 'Cancel'}).last().click();
 
   await page.evaluate(() =>
     window.preview.services.storage.setReadsFailing(true),

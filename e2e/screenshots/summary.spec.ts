@@ -31,6 +31,11 @@ const STATES: Record<string, SummaryState> = {
     drive: {thresholdS: 1, durationS: 13_500, distanceDrivenM: 412_300},
     phoneName: 'small',
   },
+  'summary-small-large-text': {
+    drive: {thresholdS: 4},
+    phoneName: 'small',
+    device: {fontScale: 2},
+  },
   'summary-large-text': {device: {fontScale: 2}},
 };
 

@@ -50,8 +50,18 @@ export function splitState(state: StoredState): Map<string, object | null> {
   ]);
 }
 
+/** JSON would store NaN and Infinity as null, and the next launch would find the value corrupt. */
+function rejectNonFiniteNumber(name: string, value: unknown): unknown {
+  if (typeof value === 'number' && !Number.isFinite(value)) {
+    throw new TypeError(
+      `Expected a finite number for ${name}, received ${value}`,
+    );
+  }
+  return value;
+}
+
 export function encodeValue(data: object): string {
-  return JSON.stringify({version: FORMAT_VERSION, data});
+  return JSON.stringify({version: FORMAT_VERSION, data}, rejectNonFiniteNumber);
 }
 
 export function decodeValue<Data>(

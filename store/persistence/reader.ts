@@ -1,3 +1,4 @@
+import {freeze} from '@reduxjs/toolkit';
 import type {StorageService} from '../../services/storage';
 import type {Drive, DriveShards} from '../drives';
 import {FREE_ENTITLEMENT} from '../entitlement';
@@ -28,7 +29,11 @@ async function readShards(storage: StorageService): Promise<DriveShards> {
     .filter(key => key.startsWith(SHARD_KEY_PREFIX))
     .map(async key => {
       const drives = await readData<Drive[]>(storage, key, validateDrives);
-      return [key.slice(SHARD_KEY_PREFIX.length), drives ?? []] as const;
+      // Immer skips a frozen shard; otherwise the first save would visit every drive to freeze it.
+      return [
+        key.slice(SHARD_KEY_PREFIX.length),
+        freeze(drives ?? []),
+      ] as const;
     });
   return Object.fromEntries(await Promise.all(entries));
 }

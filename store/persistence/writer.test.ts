@@ -75,6 +75,13 @@ it('keeps every value under 1 MB with 10,000 drives in one month', async () => {
   expect(Math.max(...byteCounts)).toBeLessThan(MAX_VALUE_BYTE_COUNT);
 });
 
+it('keeps a shard readable when a new drive contains NaN', async () => {
+  const app = await loadStore({seed: {drives: [drive]}});
+  app.store.dispatch(addDrive(createDrive({durationS: NaN})));
+  const {store} = await reloadStore(app);
+  expect(selectDrives(store.getState())).toEqual([drive]);
+});
+
 describe('a failed write', () => {
   async function failToSaveDrive() {
     const app = await loadStore();

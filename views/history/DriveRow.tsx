@@ -1,7 +1,10 @@
 import type {ReactNode} from 'react';
 import {useIntl} from 'react-intl';
 import {StyleSheet, View} from 'react-native';
-import {useDescribeMedianGap} from '../../components/charts/MedianGap';
+import {
+  MISSING_VALUE,
+  useDescribeMedianGap,
+} from '../../components/charts/MedianGap';
 import {Figure} from '../../components/Figure';
 import {Icon} from '../../components/Icon';
 import {Text} from '../../components/Text';
@@ -13,8 +16,6 @@ import {deleteDrive} from '../../store/deletedDrives';
 import {computeCoverage, type Drive} from '../../store/drives';
 import {useAppDispatch} from '../../store/hooks';
 import {messages} from './messages';
-
-const MISSING_VALUE = '—';
 
 export function DriveRow({drive}: {drive: Drive}): ReactNode {
   const {formatMessage} = useIntl();

@@ -1,5 +1,7 @@
 import type {ReactNode} from 'react';
+import {ScrollView, StyleSheet} from 'react-native';
 import {Screen} from '../../components/Screen';
+import {CARD_GAP, SCREEN_MARGIN} from '../../helpers/theme/metrics';
 import {selectLastDrive} from '../../store/drives';
 import {useAppSelector} from '../../store/hooks';
 import {HomeHeader} from './HomeHeader';
@@ -11,12 +13,23 @@ import {VehicleCard} from './VehicleCard';
 
 export function Home(): ReactNode {
   const lastDrive = useAppSelector(selectLastDrive);
+  // The list layout keeps Start in view at every text size.
   return (
-    <Screen footer={<StartFooter />}>
-      <HomeHeader />
-      <VehicleCard />
-      {lastDrive ? <LastDriveCard drive={lastDrive} /> : <NoDrivesCard />}
-      <HomeLinks />
+    <Screen layout="list" footer={<StartFooter />}>
+      <ScrollView contentContainerStyle={styles.content}>
+        <HomeHeader />
+        <VehicleCard />
+        {lastDrive ? <LastDriveCard drive={lastDrive} /> : <NoDrivesCard />}
+        <HomeLinks />
+      </ScrollView>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  content: {
+    gap: CARD_GAP,
+    paddingHorizontal: SCREEN_MARGIN,
+    paddingVertical: 8,
+  },
+});

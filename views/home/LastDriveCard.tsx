@@ -1,6 +1,7 @@
 import type {ReactNode} from 'react';
 import {useIntl} from 'react-intl';
 import {StyleSheet, View} from 'react-native';
+import {useSafeAreaFrame} from 'react-native-safe-area-context';
 import {Card} from '../../components/Card';
 import {CompactHistogram} from '../../components/charts/Histogram';
 import {
@@ -17,11 +18,15 @@ import {useNavigator} from '../../services/context';
 import type {Drive} from '../../store/drives';
 import {messages} from './messages';
 
+/** On a shorter screen the histogram would push every link out of view. */
+const MIN_HISTOGRAM_FRAME_HEIGHT = 700;
+
 export function LastDriveCard({drive}: {drive: Drive}): ReactNode {
   const {formatMessage} = useIntl();
   const {formatDateTime, formatDuration} = useFormatters();
   const describeMedianGap = useDescribeMedianGap();
   const navigator = useNavigator();
+  const isFrameTall = useSafeAreaFrame().height >= MIN_HISTOGRAM_FRAME_HEIGHT;
   // Renders again after the background, where "Today" can become "Yesterday".
   useForegroundEpochMs();
   const title = formatMessage(messages.lastDrive, {
@@ -49,7 +54,11 @@ export function LastDriveCard({drive}: {drive: Drive}): ReactNode {
             <Text fontSize={15} color="textMuted" style={styles.caption}>
               {formatMessage(messages.medianGapOver, {duration})}
             </Text>
-            <CompactHistogram drive={drive} />
+            {isFrameTall && (
+              <View style={styles.histogram}>
+                <CompactHistogram drive={drive} />
+              </View>
+            )}
           </>
         )}
       </Card>
@@ -61,5 +70,6 @@ const styles = StyleSheet.create({
   card: {padding: SCREEN_MARGIN},
   header: {flexDirection: 'row', alignItems: 'center', gap: 8, marginBottom: 6},
   title: {flex: 1},
-  caption: {marginTop: -6, marginBottom: 16},
+  caption: {marginTop: -6},
+  histogram: {marginTop: 16},
 });

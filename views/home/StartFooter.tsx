@@ -10,6 +10,9 @@ import {selectSettings} from '../../store/settings';
 import {messages} from './messages';
 import {useStartDrive} from './useStartDrive';
 
+/** The footer does not scroll, so its hints must leave room for the content. */
+const MAX_HINT_FONT_SCALE = 1.4;
+
 export function StartFooter(): ReactNode {
   const {formatMessage} = useIntl();
   const deviceStatus = useDeviceStatus();
@@ -18,14 +21,22 @@ export function StartFooter(): ReactNode {
   return (
     <>
       {!soundOn && (
-        <Text variant="detail" color="textMuted" isCentered>
+        <Text
+          variant="detail"
+          color="textMuted"
+          maxFontScale={MAX_HINT_FONT_SCALE}
+          isCentered>
           {formatMessage(messages.soundOff)}
         </Text>
       )}
       {deviceStatus?.isCharging === false && (
         <View style={styles.hint}>
           <Icon name="thunderbolt" size={16} color="textMuted" />
-          <Text variant="detail" color="textMuted" style={styles.hintText}>
+          <Text
+            variant="detail"
+            color="textMuted"
+            maxFontScale={MAX_HINT_FONT_SCALE}
+            style={styles.hintText}>
             {formatMessage(messages.plugIn)}
           </Text>
         </View>

@@ -4,7 +4,8 @@ export const messages = defineScopedMessages('home', {
   sound: 'Alert sound',
   soundOff: 'Sound is off. Alerts are visual only.',
   vehicleDetails: '{driveSide} · Calibrated {date}',
-  vehicleLearning: '{driveSide} · Learns on your next drive',
+  // The camera's height is learned while driving.
+  vehicleLearning: '{driveSide} · Still learning',
   switchVehicle: 'Switch vehicle',
   manageVehicles: 'Manage vehicles',
   setUpVehicle: 'Set up your vehicle',

@@ -5,11 +5,11 @@ export const messages = defineScopedMessages('storageError', {
   unreadable:
     'Gapline couldn’t read your vehicles, drives and settings. Nothing has been changed or deleted.',
   corrupt:
-    'Part of what Gapline saved on this phone is damaged. Nothing has been changed or deleted.',
+    'Some of your saved data is damaged. Nothing has been changed or deleted.',
   retryFailed: 'That didn’t work. Restart your phone, then open Gapline again.',
   skip: 'Continue without it',
   skipTitle: 'Continue without the damaged data?',
   skipMessage:
-    'Some drives, vehicles or settings will be missing. Everything else stays as it is.',
+    'Some drives, vehicles or settings will be missing. The rest is kept.',
   skipConfirm: 'Continue',
 });

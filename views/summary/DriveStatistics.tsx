@@ -2,6 +2,8 @@ import type {ReactNode} from 'react';
 import {useIntl} from 'react-intl';
 import {View} from 'react-native';
 import {Card} from '../../components/Card';
+import {MISSING_VALUE} from '../../components/charts/MedianGap';
+import {messages as chartMessages} from '../../components/charts/messages';
 import {Figure} from '../../components/Figure';
 import {Text} from '../../components/Text';
 import type {Quantity} from '../../helpers/locale/quantityFormatters';
@@ -50,19 +52,26 @@ function BelowThresholdTile({drive}: {drive: Drive}): ReactNode {
     .formatDuration(drive.belowThresholdS)
     .map(part => part.spokenText)
     .join(' ');
+  // Without measured time, zero would read as a drive that was never too close.
+  const figure =
+    drive.measuredS > 0
+      ? {
+          value: formatters.formatMinutesAndSeconds(drive.belowThresholdS),
+          unit: percent,
+          spokenText: `${spokenDuration}, ${percent}`,
+        }
+      : {
+          value: MISSING_VALUE,
+          unit: '',
+          spokenText: formatMessage(chartMessages.notEnoughData),
+        };
   return (
     <Tile
       label={formatMessage(messages.belowThreshold, {gap: threshold.text})}
       spokenLabel={formatMessage(messages.belowThreshold, {
         gap: threshold.spokenText,
       })}
-      figures={[
-        {
-          value: formatters.formatMinutesAndSeconds(drive.belowThresholdS),
-          unit: percent,
-          spokenText: `${spokenDuration}, ${percent}`,
-        },
-      ]}
+      figures={[figure]}
     />
   );
 }

@@ -5,7 +5,7 @@ export const messages = defineScopedMessages('summary', {
   subtitle: '{date} · {vehicle}',
   medianGap: 'Median gap',
   notEnoughDataDetails:
-    'The gap is measured when there is a vehicle ahead, your speed is known and traffic is moving.',
+    'Measuring the gap needs a vehicle ahead, a known speed and moving traffic.',
   belowThreshold: 'Below {gap}',
   coverage: 'Measured reliably',
   duration: 'Duration',
