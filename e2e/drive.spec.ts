@@ -1,6 +1,5 @@
 import type {Locator} from '@playwright/test';
 import {createVehicle} from '../dev/seeds';
-import {SCENE_CALIBRATION} from '../dev/simulation/projection';
 import type {SceneName} from '../dev/simulation/scenes';
 import {LANGUAGES} from '../i18n/languages';
 import type {DeviceStatus} from '../services/device';
@@ -45,7 +44,7 @@ for (const {phoneName, fontScale, driveSide} of DISPLAYS) {
   }) => {
     // Labels then reach their positions without waiting for an animation.
     await page.emulateMedia({reducedMotion: 'reduce'});
-    const vehicle = {...SCENE_CALIBRATION, driveSide, learnedDurationS: 0};
+    const vehicle = {driveSide, learnedDurationS: 0};
     const drive = await openDrivePreview(page, {
       phoneName,
       hasPicture: false,
@@ -79,7 +78,7 @@ for (const [driveSide, expectedSign] of [
   test(`the gap is on a ${driveSide}-hand driver's side, and the road is not mirrored`, async ({
     page,
   }) => {
-    const vehicles = [createVehicle({...SCENE_CALIBRATION, driveSide})];
+    const vehicles = [createVehicle({driveSide})];
     const drive = await openDrivePreview(page, {seed: {vehicles}});
     await drive.startDrive('followingClose', 1500);
     const getLeft = async (locator: Locator) =>

@@ -1,6 +1,5 @@
 import type {PreviewOptions} from '../../dev/preview/previewOptions';
 import {createVehicle} from '../../dev/seeds';
-import {SCENE_CALIBRATION} from '../../dev/simulation/projection';
 import type {SceneName} from '../../dev/simulation/scenes';
 import {openDrivePreview} from '../support/drive';
 import {saveScreenshot, test} from '../support/preview';
@@ -30,7 +29,7 @@ const ISSUES: Moment[] = [
 const DISPLAYS: Record<string, PreviewOptions> = {
   mirrored: {
     seed: {
-      vehicles: [createVehicle({...SCENE_CALIBRATION, driveSide: 'right'})],
+      vehicles: [createVehicle({driveSide: 'right'})],
     },
   },
   'color-blind': {seed: {settings: {cbPalette: true}}},
@@ -68,7 +67,7 @@ test('drive issues', async ({page}) => {
 });
 
 test('drive while learning, hot, low on battery and muted', async ({page}) => {
-  const vehicle = createVehicle({...SCENE_CALIBRATION, learnedDurationS: 0});
+  const vehicle = createVehicle({learnedDurationS: 0});
   const drive = await openDrivePreview(page, {seed: {vehicles: [vehicle]}});
   await drive.startDrive('safe', 3500);
   await saveScreenshot(page, 'drive-learning');

@@ -1,8 +1,6 @@
 import type {Locator, Page} from '@playwright/test';
 import type {PreviewOptions} from '../../dev/preview/previewOptions';
 import {createDriverSeed} from '../../dev/sampleSeed';
-import {createVehicle} from '../../dev/seeds';
-import {SCENE_CALIBRATION} from '../../dev/simulation/projection';
 import type {SceneName} from '../../dev/simulation/scenes';
 import type {DeviceStatus} from '../../services/device';
 import type {Settings} from '../../store/settings';
@@ -29,10 +27,7 @@ export async function openDrivePreview(
   await page.clock.install();
   const screen = await openPreview(page, {
     ...options,
-    seed: createDriverSeed({
-      vehicles: [createVehicle(SCENE_CALIBRATION)],
-      ...options.seed,
-    }),
+    seed: createDriverSeed(options.seed),
     routes: [{name: 'SafetyNotice'}],
   });
   await page.clock.pauseAt(Date.now() + PAUSE_DELAY_MS);

@@ -4,16 +4,15 @@ import {
   getByGestureTestId,
 } from 'react-native-gesture-handler/jest-utils';
 import {useSafeAreaFrame} from 'react-native-safe-area-context';
+import {createDevServices} from '../../dev/devServices';
 import type {DevOptions, DevServices} from '../../dev/devServices';
 import {createDriverSeed} from '../../dev/sampleSeed';
 import {createVehicle} from '../../dev/seeds';
-import {SCENE_CALIBRATION} from '../../dev/simulation/projection';
+import {selectDrives} from '../../store/drives';
 import type {Drive} from '../../store/drives';
 import {createAppStore} from '../../store/store';
 import type {RootState} from '../../store/store';
-import {selectDrives} from '../../store/drives';
 import type {Vehicle} from '../../store/vehicles';
-import {createDevServices} from '../../dev/devServices';
 import {advanceTime, getVisibleScreen, launchApp, press} from './app';
 
 /** Long enough for the lead to be tracked and an issue to be raised. */
@@ -31,7 +30,7 @@ export async function startDrive(
   durationMs = SETTLE_MS,
 ): Promise<DevServices> {
   jest.mocked(useSafeAreaFrame).mockReturnValue(LANDSCAPE_FRAME);
-  const vehicles = [createVehicle({...SCENE_CALIBRATION, ...vehicle})];
+  const vehicles = [createVehicle(vehicle)];
   const services = await launchApp({
     ...options,
     seed: createDriverSeed({vehicles, ...seed}),

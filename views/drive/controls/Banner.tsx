@@ -10,10 +10,11 @@ import {selectBannerState, selectStateColor} from '../session/selectors';
 import {useDriveSelector} from '../sessionContext';
 import {FittedText} from './FittedText';
 
-const HORIZONTAL_PADDING = 18;
 const VERTICAL_PADDING = 7;
-const MARKER_SIZE_RATIO = 0.85;
 const MARKER_SPACING = 8;
+/** Fractions of the font size. */
+const HORIZONTAL_PADDING_RATIO = 0.8;
+const MARKER_SIZE_RATIO = 0.85;
 
 interface BannerProps {
   maxSize: Size;
@@ -27,18 +28,23 @@ export function Banner({maxSize, fontSize, style}: BannerProps): ReactNode {
   const {colors, isColorBlind} = useTheme();
   const state = useDriveSelector(selectBannerState);
   const color = useDriveSelector(selectStateColor);
+  const paddingHorizontal = fontSize * HORIZONTAL_PADDING_RATIO;
   const markerSize = fontSize * MARKER_SIZE_RATIO;
   const markerWidth =
     isColorBlind && color !== 'neutral' ? markerSize + MARKER_SPACING : 0;
   const textBox = {
-    width: maxSize.width - 2 * HORIZONTAL_PADDING - markerWidth,
+    width: maxSize.width - 2 * paddingHorizontal - markerWidth,
     height: maxSize.height - 2 * VERTICAL_PADDING,
   };
   return (
     <View
       accessible
       testID="banner"
-      style={[styles.banner, {backgroundColor: colors[color]}, style]}>
+      style={[
+        styles.banner,
+        {backgroundColor: colors[color], paddingHorizontal},
+        style,
+      ]}>
       {color !== 'neutral' && (
         <ZoneMarker zone={color} size={markerSize} color="textInverse" />
       )}
@@ -59,7 +65,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: MARKER_SPACING,
-    paddingHorizontal: HORIZONTAL_PADDING,
     paddingVertical: VERTICAL_PADDING,
     borderRadius: 23,
     pointerEvents: 'none',

@@ -21,6 +21,12 @@ const DEFAULT_GLYPH_WIDTH_EM = 0.63;
 /** A line may break after a space, and around any Chinese or Japanese character. */
 const UNBREAKABLE_RUN = /[\u3000-\u9FFF] *|[^ \u3000-\u9FFF]+ */g;
 
+interface Run {
+  widthEm: number;
+  /** The width including trailing spaces. */
+  advanceEm: number;
+}
+
 export interface TextFit {
   fontSize: number;
   /** The width that the text may take; the longest line's, when it wraps. */
@@ -35,23 +41,30 @@ export function estimateTextWidthEm(text: string): number {
   }, 0);
 }
 
+function splitIntoRuns(text: string): Run[] {
+  return (text.match(UNBREAKABLE_RUN) ?? []).map(run => ({
+    widthEm: estimateTextWidthEm(run.trimEnd()),
+    advanceEm: estimateTextWidthEm(run),
+  }));
+}
+
 /** Returns the width of each line. A run wider than maxWidthEm gets a line of its own. */
-function wrapRuns(runs: string[], maxWidthEm: number): number[] {
-  const lines = [''];
-  for (const run of runs) {
-    const line = lines[lines.length - 1];
-    const widthEm = estimateTextWidthEm((line + run).trimEnd());
-    if (line === '' || widthEm <= maxWidthEm) {
-      lines[lines.length - 1] += run;
-    } else {
-      lines.push(run);
+function wrapRuns(runs: Run[], maxWidthEm: number): number[] {
+  const lineWidthsEm = [0];
+  let offsetEm = 0;
+  for (const {widthEm, advanceEm} of runs) {
+    if (offsetEm > 0 && offsetEm + widthEm > maxWidthEm) {
+      lineWidthsEm.push(0);
+      offsetEm = 0;
     }
+    lineWidthsEm[lineWidthsEm.length - 1] = offsetEm + widthEm;
+    offsetEm += advanceEm;
   }
-  return lines.map(line => estimateTextWidthEm(line.trimEnd()));
+  return lineWidthsEm;
 }
 
 /** Returns the smallest width that needs no more lines than widthEm, which evens the lines out. */
-function balanceLines(runs: string[], widthEm: number): number {
+function balanceLines(runs: Run[], widthEm: number): number {
   const lineCount = wrapRuns(runs, widthEm).length;
   const narrower = wrapRuns(runs, widthEm - BALANCE_STEP_EM);
   const narrowerWidthEm = Math.max(...narrower);
@@ -65,7 +78,7 @@ function balanceLines(runs: string[], widthEm: number): number {
  * It estimates instead of measuring, so that a changed word is right in its first frame.
  */
 export function fitText(text: string, box: Size, maxFontSize: number): TextFit {
-  const runs = text.match(UNBREAKABLE_RUN) ?? [];
+  const runs = splitIntoRuns(text);
   let fontSize = Math.floor(maxFontSize);
   while (fontSize > MIN_FONT_SIZE) {
     const lineWidthsEm = wrapRuns(runs, box.width / fontSize);
