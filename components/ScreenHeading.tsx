@@ -5,6 +5,7 @@ import {createStyleHook} from '../helpers/theme/useTheme';
 import {IconButton} from './IconButton';
 import {messages} from './messages';
 import {Text} from './Text';
+import {useIsShortScreen} from './useIsShortScreen';
 
 interface ScreenHeadingProps {
   title: string;
@@ -20,11 +21,15 @@ export function ScreenHeading({
   onClose,
 }: ScreenHeadingProps): ReactNode {
   const {formatMessage} = useIntl();
+  const isShortScreen = useIsShortScreen();
   const styles = useStyles();
   return (
-    <View style={[styles.heading, !onClose && styles.inset]}>
+    <View style={[styles.heading, !onClose && !isShortScreen && styles.inset]}>
       <View style={styles.titleRow}>
-        <Text role="heading" variant="title" style={styles.title}>
+        <Text
+          role="heading"
+          variant={isShortScreen ? 'figure' : 'title'}
+          style={styles.title}>
           {title}
         </Text>
         {onClose && (
@@ -45,6 +50,6 @@ const useStyles = createStyleHook(({isLargeText}) => ({
   heading: {gap: 4, paddingBottom: 6},
   inset: {paddingTop: '8%'},
   titleRow: {flexDirection: isLargeText ? 'column-reverse' : 'row', gap: 8},
-  title: {flexGrow: 1, flexShrink: 1, paddingTop: 4},
+  title: {flexGrow: 1, flexShrink: 1, paddingTop: 5},
   closeButton: {marginLeft: 'auto'},
 }));

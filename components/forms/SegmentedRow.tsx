@@ -18,7 +18,9 @@ export function SegmentedRow<Value extends string>(
   return (
     <View style={styles.row}>
       <Text style={styles.label}>{props.label}</Text>
-      <SegmentedControl {...props} />
+      <View style={styles.control}>
+        <SegmentedControl {...props} />
+      </View>
     </View>
   );
 }
@@ -28,9 +30,10 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    justifyContent: 'space-between',
     columnGap: 12,
     paddingVertical: 7,
   },
-  label: {flexShrink: 1, paddingVertical: 8},
+  // The label takes the spare width of a shared line; a wrapped control fills its own.
+  label: {flexGrow: 1000, flexShrink: 1, paddingVertical: 8},
+  control: {flexGrow: 1, maxWidth: '100%'},
 });

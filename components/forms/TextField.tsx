@@ -1,10 +1,9 @@
 import {useField, useFormikContext} from 'formik';
 import {useEffect, useRef} from 'react';
-import type {ReactNode} from 'react';
+import type {ComponentRef, ReactNode} from 'react';
 import {View} from 'react-native';
 import type {TextInputProps} from 'react-native';
 import UiTextField from 'react-native-ui-lib/textField';
-import type {TextFieldRef} from 'react-native-ui-lib';
 import {BUTTON_HEIGHT, CARD_PADDING} from '../../helpers/theme/metrics';
 import {FONT_FAMILIES, TEXT_VARIANTS} from '../../helpers/theme/typography';
 import {createStyleHook, useTheme} from '../../helpers/theme/useTheme';
@@ -32,7 +31,7 @@ export function TextField({
   const hasError = error !== undefined && (touched || value.trim() !== '');
 
   // Focusing scrolls the field and its error into view after a rejected submit.
-  const input = useRef<TextFieldRef>(null);
+  const input = useRef<ComponentRef<typeof UiTextField>>(null);
   const {submitCount} = useFormikContext();
   useEffect(() => {
     if (hasError && submitCount > 0) {

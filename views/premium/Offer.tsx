@@ -8,6 +8,7 @@ import {Screen} from '../../components/Screen';
 import {ScreenHeading} from '../../components/ScreenHeading';
 import {StatusMessage} from '../../components/StatusMessage';
 import {Text} from '../../components/Text';
+import {useIsShortScreen} from '../../components/useIsShortScreen';
 import type {Product, ProductPeriod} from '../../services/billing';
 import {useNavigator} from '../../services/context';
 import {selectHasPremiumEnded} from '../../store/gates';
@@ -30,6 +31,8 @@ interface OfferProps {
 export function Offer({billing, isAddingVehicle}: OfferProps): ReactNode {
   const {formatMessage} = useIntl();
   const navigator = useNavigator();
+  // On a short screen, a pinned footer would hide most of the plans.
+  const isShortScreen = useIsShortScreen();
   const hasPremiumEnded = useAppSelector(selectHasPremiumEnded);
   const {products, isLoading, loadProducts} = useProducts();
   const [period, setPeriod] = useState<ProductPeriod>('yearly');
@@ -50,7 +53,7 @@ export function Offer({billing, isAddingVehicle}: OfferProps): ReactNode {
     </>
   );
   return (
-    <Screen footer={footer}>
+    <Screen layout={isShortScreen ? 'form' : 'scroll'} footer={footer}>
       <ScreenHeading
         title={formatMessage(messages.title)}
         subtitle={formatMessage(

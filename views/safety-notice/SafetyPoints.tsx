@@ -5,14 +5,13 @@ import {useSafeAreaFrame} from 'react-native-safe-area-context';
 import {IconParagraph} from '../../components/IconParagraph';
 import {RoadIllustration} from '../../components/road/RoadIllustration';
 import {Text} from '../../components/Text';
+import {useIsShortScreen} from '../../components/useIsShortScreen';
 import {useFormatters} from '../../helpers/locale/useFormatters';
 import {SCREEN_MARGIN} from '../../helpers/theme/metrics';
 import {messages} from './messages';
 
 const EXAMPLE_GAP_S = 2.4;
 const PICTURE_HEIGHT_RATIO = 0.26;
-/** On a shorter screen the picture would push the warnings out of view. */
-const MIN_PICTURE_SCREEN_HEIGHT = 620;
 
 const POINTS = [
   {icon: 'eye', title: messages.drivingTitle, text: messages.drivingText},
@@ -25,9 +24,10 @@ export function SafetyPoints(): ReactNode {
   const {formatMessage} = useIntl();
   const {formatGap} = useFormatters();
   const {width, height} = useSafeAreaFrame();
+  const isShortScreen = useIsShortScreen();
   return (
     <View style={styles.notice}>
-      {height >= MIN_PICTURE_SCREEN_HEIGHT && (
+      {!isShortScreen && (
         <RoadIllustration
           width={width - 2 * SCREEN_MARGIN}
           height={height * PICTURE_HEIGHT_RATIO}>
@@ -36,7 +36,7 @@ export function SafetyPoints(): ReactNode {
           </Text>
         </RoadIllustration>
       )}
-      <Text role="heading" variant="title">
+      <Text role="heading" variant={isShortScreen ? 'figure' : 'title'}>
         {formatMessage(messages.title)}
       </Text>
       {POINTS.map(({icon, title, text}) => (

@@ -3,9 +3,9 @@ import {defineScopedMessages} from '../../helpers/locale/defineScopedMessages';
 export const messages = defineScopedMessages('settings', {
   title: 'Settings',
   threshold: 'Following gap',
-  thresholdDetail: 'Amber below {threshold}, red below {shortGap}',
+  thresholdDetail: 'Amber below {threshold}, red\u00a0below\u00a0{shortGap}',
   colorBlindThresholdDetail:
-    'Orange below {threshold}, magenta below {shortGap}',
+    'Orange below {threshold}, magenta\u00a0below\u00a0{shortGap}',
   decreaseThreshold: 'Shorten following gap',
   increaseThreshold: 'Lengthen following gap',
   alerts: 'Alerts',

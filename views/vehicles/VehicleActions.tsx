@@ -8,6 +8,7 @@ import {Touchable} from '../../components/Touchable';
 import type {Message} from '../../helpers/locale/defineScopedMessages';
 import {MIN_TOUCH_SIZE} from '../../helpers/theme/metrics';
 import type {ColorName} from '../../helpers/theme/theme';
+import {useTheme} from '../../helpers/theme/useTheme';
 import {useNavigator} from '../../services/context';
 import type {Vehicle} from '../../store/vehicles';
 import {useCameraGuard} from '../permissions/useCameraGuard';
@@ -27,6 +28,7 @@ export function VehicleActions({
 }: VehicleActionsProps): ReactNode {
   const navigator = useNavigator();
   const runWithCamera = useCameraGuard();
+  const {isLargeText} = useTheme();
 
   function openForm(): void {
     navigator.showModal({
@@ -40,7 +42,7 @@ export function VehicleActions({
   }
 
   return (
-    <View style={styles.actions}>
+    <View style={!isLargeText && styles.actions}>
       {!isReadOnly && (
         <>
           <Action

@@ -39,7 +39,7 @@ export function VehicleCard({vehicle, onDelete}: VehicleCardProps): ReactNode {
         formatMessage(messages.calibratedOn, {
           date: formatDate(vehicle.calibratedAt),
         }),
-      ].join(' · ');
+      ].join(isLargeText ? '\n' : ' · ');
 
   function chooseVehicle(): void {
     if (isReadOnly) {

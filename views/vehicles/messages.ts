@@ -9,9 +9,9 @@ export const messages = defineScopedMessages('vehicles', {
   delete: 'Delete',
   actionLabel: '{action}: {name}',
   add: 'Add vehicle',
-  switchHint: 'The selected vehicle is used for your next drive.',
+  switchHint: 'Your next drive uses the selected vehicle.',
   emptyTitle: 'No vehicles yet',
-  emptyText: 'Add your vehicle to start measuring. It takes about a minute.',
+  emptyText: 'Add your vehicle to start measuring. Setup takes about a minute.',
   deleteTitle: 'Delete “{name}”?',
   deleteMessage:
     '{driveCount, plural, =0 {It has no drives.} one {Its # drive will be deleted too.} other {Its # drives will be deleted too.}} This can’t be undone.',
