@@ -1,9 +1,9 @@
 import {BAND_HEIGHT_PX, BAND_WIDTH_PX} from './band';
 import {computeIou} from './box';
-import type {Box, Detection, ModelOutputs, VehicleLabel} from './types';
+import type {Box, Detection, ModelOutputs} from './types';
 
 /** The lowest score that continues a track. */
-export const MIN_DETECTION_SCORE = 0.35;
+const MIN_DETECTION_SCORE = 0.35;
 /** Cells below MIN_DETECTION_SCORE still refine the box of a stronger one. */
 const MIN_CANDIDATE_SCORE = 0.3;
 const SUPPRESSION_IOU = 0.5;
@@ -13,18 +13,18 @@ export const STRIDES = [8, 16, 32];
 /** Car, motorcycle, bus, train and truck. */
 export const CLASS_COUNT = 5;
 export const EDGE_COUNT = 4;
-export const CELL_COUNT = STRIDES.reduce(
-  (count, stride) => count + (BAND_WIDTH_PX * BAND_HEIGHT_PX) / stride ** 2,
-  0,
+const CELL_COUNTS = STRIDES.map(
+  stride => (BAND_WIDTH_PX / stride) * (BAND_HEIGHT_PX / stride),
 );
+export const CELL_COUNT = CELL_COUNTS.reduce((sum, count) => sum + count);
 
 /** Returns the cell's box in band pixels, clipped to the band. */
 function decodeBox(distances: Float32Array, cellIndex: number): Box {
   'worklet';
   let level = 0;
   let index = cellIndex;
-  while (index >= (BAND_WIDTH_PX * BAND_HEIGHT_PX) / STRIDES[level] ** 2) {
-    index -= (BAND_WIDTH_PX * BAND_HEIGHT_PX) / STRIDES[level] ** 2;
+  while (index >= CELL_COUNTS[level]) {
+    index -= CELL_COUNTS[level];
     level++;
   }
   const stride = STRIDES[level];
@@ -40,32 +40,45 @@ function decodeBox(distances: Float32Array, cellIndex: number): Box {
   ];
 }
 
+function classifyCell(
+  scores: Float32Array,
+  offset: number,
+): Omit<Detection, 'box'> {
+  'worklet';
+  const car = scores[offset];
+  const motorcycle = scores[offset + 1];
+  const bus = scores[offset + 2];
+  const train = scores[offset + 3];
+  const truck = scores[offset + 4];
+  // A truck's rear splits its score between classes, so they count by their L2 norm.
+  const score = Math.min(1, Math.hypot(car, bus, train, truck));
+  if (motorcycle > score) {
+    return {label: 'motorcycle', score: motorcycle};
+  }
+  return {label: car >= Math.max(bus, train, truck) ? 'car' : 'truck', score};
+}
+
 function decodeCandidates({scores, distances}: ModelOutputs): Detection[] {
   'worklet';
-  const minSquaredScore = MIN_CANDIDATE_SCORE ** 2;
   const classCount = CLASS_COUNT;
   const scoreCount = scores.length;
   const candidates: Detection[] = [];
   for (let offset = 0; offset < scoreCount; offset += classCount) {
-    const car = scores[offset];
-    const motorcycle = scores[offset + 1];
-    const bus = scores[offset + 2];
-    const train = scores[offset + 3];
-    const truck = scores[offset + 4];
-    // A truck's rear splits its score between classes, so they count by their L2 norm.
-    const squaredNorm = car * car + bus * bus + train * train + truck * truck;
-    const isMotorcycle = motorcycle * motorcycle > squaredNorm;
-    const squaredScore = isMotorcycle ? motorcycle * motorcycle : squaredNorm;
-    if (squaredScore >= minSquaredScore) {
+    // The sum bounds the cell's score, and rules out most cells cheaply.
+    const scoreSum =
+      scores[offset] +
+      scores[offset + 1] +
+      scores[offset + 2] +
+      scores[offset + 3] +
+      scores[offset + 4];
+    if (scoreSum < MIN_CANDIDATE_SCORE) {
+      continue;
+    }
+    const {label, score} = classifyCell(scores, offset);
+    if (score >= MIN_CANDIDATE_SCORE) {
       const box = decodeBox(distances, offset / classCount);
-      const vehicleLabel: VehicleLabel =
-        car >= Math.max(bus, train, truck) ? 'car' : 'truck';
       if (box[2] > box[0] && box[3] > box[1]) {
-        candidates.push({
-          box,
-          label: isMotorcycle ? 'motorcycle' : vehicleLabel,
-          score: Math.min(1, Math.sqrt(squaredScore)),
-        });
+        candidates.push({box, label, score});
       }
     }
   }
@@ -99,11 +112,14 @@ function suppressOverlaps(candidates: Detection[]): Detection[] {
   let remaining = candidates.sort((a, b) => b.score - a.score);
   while (remaining.length > 0 && remaining[0].score >= MIN_DETECTION_SCORE) {
     const best = remaining[0];
+    const [left, , right] = best.box;
     const voters = [best];
     const others: Detection[] = [];
     for (let index = 1; index < remaining.length; index++) {
       const candidate = remaining[index];
-      const iou = computeIou(best.box, candidate.box);
+      const {box} = candidate;
+      const isAside = box[0] >= right || box[2] <= left;
+      const iou = isAside ? 0 : computeIou(best.box, box);
       if (iou <= SUPPRESSION_IOU) {
         others.push(candidate);
       } else if (iou > VOTING_IOU) {

@@ -4,6 +4,8 @@ import type {Band, Box} from './types';
 
 /** Of the region's size. For a car 45 m away, it covers 12 degrees a second at 10 Hz. */
 const SEARCH_RADIUS_RATIO = 0.5;
+/** In samples. It leaves the result within one sample, from where alignment converges. */
+const SHIFT_STEP = 2;
 const SAMPLE_STEP = 3;
 
 /** Returns the correlation of template with the part of area at (left, top), on a sparse grid. */
@@ -40,7 +42,7 @@ function correlateAt(
   );
 }
 
-/** Returns region, shifted by the whole samples that match template best. */
+/** Returns region, shifted to where it matches template best. */
 export function searchPatch(template: Patch, band: Band, region: Box): Box {
   'worklet';
   const {size} = template;
@@ -49,8 +51,8 @@ export function searchPatch(template: Patch, band: Band, region: Box): Box {
   const areaRegion = transformBox(region, areaSize / size, 0, 0);
   const area = samplePatch(band, areaRegion, areaSize);
   let best = {correlation: 0, left: radius, top: radius};
-  for (let top = 0; area !== null && top <= 2 * radius; top++) {
-    for (let left = 0; left <= 2 * radius; left++) {
+  for (let top = 0; area !== null && top <= 2 * radius; top += SHIFT_STEP) {
+    for (let left = 0; left <= 2 * radius; left += SHIFT_STEP) {
       const correlation = correlateAt(template, area, left, top);
       if (correlation > best.correlation) {
         best = {correlation, left, top};
