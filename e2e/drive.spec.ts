@@ -110,6 +110,25 @@ test('holding a finger on the readout mutes without switching views', async ({
   await expect(drive.screen.getByLabel('Camera view')).toBeVisible();
 });
 
+for (const [reducedMotion, isAnimated] of [
+  ['no-preference', true],
+  ['reduce', false],
+] as const) {
+  test(`the gap bar ${isAnimated ? 'moves' : 'stands still'} between samples with reduced motion set to ${reducedMotion}`, async ({
+    page,
+  }) => {
+    await page.emulateMedia({reducedMotion});
+    const drive = await openDrivePreview(page, {hasPicture: false});
+    await drive.startDrive('approaches', 3040);
+    const thumb = drive.screen.getByTestId('gap-thumb');
+    const initialBox = await thumb.boundingBox();
+
+    await drive.advanceTime(50);
+
+    expect((await thumb.boundingBox())!.x < initialBox!.x).toBe(isAnimated);
+  });
+}
+
 test('the layout check reports clipped, broken and overlapping text', async ({
   page,
 }) => {

@@ -16,9 +16,9 @@ const SCRIM_STOPS = [
   [0, 0.92],
   [0.7, 0.8],
   [1, 0.66],
-  [1.35, 0.42],
-  [1.7, 0.26],
-  [2.1, 0.2],
+  [1.35, 0.36],
+  [1.7, 0.17],
+  [2.1, 0.1],
 ];
 
 /** Dims the image, most behind the top bar, so that text stays legible against a white sky. */
@@ -63,13 +63,14 @@ export function CameraView({
 }): ReactNode {
   const {screen} = useDriveLayout();
   const {vehicle} = useSession();
+  const topBarHeight = labelArea?.bounds.top ?? 0;
   const projection = useMemo(
-    () => createCameraProjection(screen, vehicle),
-    [screen, vehicle],
+    () => createCameraProjection(screen, vehicle, topBarHeight),
+    [screen, vehicle, topBarHeight],
   );
   return (
     <View style={StyleSheet.absoluteFill}>
-      {labelArea && <Scrim topBarHeight={labelArea.bounds.top} />}
+      {labelArea && <Scrim topBarHeight={topBarHeight} />}
       <Traffic projection={projection} labelArea={labelArea} Marker={Bracket} />
     </View>
   );

@@ -17,7 +17,7 @@ const LEAD = {
 
 describe('the camera projection', () => {
   const calibration = {...SCENE_CALIBRATION, hoodLineY: 0.75, laneCenterX: 0.4};
-  const projection = createCameraProjection(SCREEN, calibration);
+  const projection = createCameraProjection(SCREEN, calibration, 90);
 
   it("applies the preview's scale and crop to a box", () => {
     expect(projection.projectVehicle(LEAD, SCENE_CAMERA)).toEqual({
@@ -25,6 +25,15 @@ describe('the camera projection', () => {
       top: 140,
       width: 40,
       height: 40,
+    });
+  });
+
+  it('cuts a tall vehicle at the top bar', () => {
+    const truck = {...LEAD, box: [400, 60, 880, 500]};
+
+    expect(projection.projectVehicle(truck, SCENE_CAMERA)).toMatchObject({
+      top: 90,
+      height: 140,
     });
   });
 

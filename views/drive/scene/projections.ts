@@ -16,6 +16,7 @@ import type {Calibration, TrackedVehicle} from '../../../monitor/types';
 import type {CameraIntrinsics} from '../../../vision/types';
 
 const PATH_WIDTH_M = 1.8;
+const MIN_CUT_HEIGHT = 32;
 const DRAWN_LANE_WIDTH_M = 3.5;
 /** Offsets in lane widths: vehicles beyond the first are off the drawn road, the rest stay within the second. */
 const MAX_VISIBLE_LANE_OFFSET = 1.7;
@@ -31,18 +32,25 @@ export interface Projection {
   projectPath(lead: TrackedVehicle, camera: CameraIntrinsics): PathShape;
 }
 
+/** A tall vehicle's rectangle is cut at topBarHeight, so that its bracket stays clear of the readouts. */
 export function createCameraProjection(
   screen: Size,
   calibration: Calibration,
+  topBarHeight: number,
 ): Projection {
   function projectBox({box}: TrackedVehicle, camera: CameraIntrinsics): Rect {
     const {scale, offsetX, offsetY} = computeFrameProjection(camera, screen);
     const [left, top, right, bottom] = box;
+    const bottomY = offsetY + scale * bottom;
+    const height = Math.min(
+      scale * (bottom - top),
+      Math.max(bottomY - topBarHeight, MIN_CUT_HEIGHT),
+    );
     return {
       left: offsetX + scale * left,
-      top: offsetY + scale * top,
+      top: bottomY - height,
       width: scale * (right - left),
-      height: scale * (bottom - top),
+      height,
     };
   }
 
