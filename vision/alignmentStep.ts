@@ -1,6 +1,9 @@
 import {solveLinearSystem} from './linearSystem';
 import type {Patch} from './patch';
 
+/** Resampling alone leaves this much. Below it, the weights would discount the edges that show the motion. */
+const MIN_RESIDUAL_VARIANCE = 0.06;
+
 /** How a patch differs from the template. Shifts are in samples. */
 export interface AlignmentStep {
   shiftX: number;
@@ -48,7 +51,7 @@ export function computeAlignmentStep(
   const {sums, correlation} = addPatches(template, patch);
   const center = (size - 1) / 2;
   // The mean squared difference of two standardised patches.
-  const variance = Math.max(2 * (1 - correlation), Number.EPSILON);
+  const variance = Math.max(2 * (1 - correlation), MIN_RESIDUAL_VARIANCE);
   // The normal equations' sums, named by their two factors; r is the residual.
   let [bb, bx, by, bs, br, xx, xy, xs] = [0, 0, 0, 0, 0, 0, 0, 0];
   let [xr, yy, ys, yr, ss, sr, rr] = [0, 0, 0, 0, 0, 0, 0];

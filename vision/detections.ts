@@ -6,6 +6,7 @@ import type {Box, Detection, ModelOutputs} from './types';
 const MIN_DETECTION_SCORE = 0.35;
 /** Cells below MIN_DETECTION_SCORE still refine the box of a stronger one. */
 const MIN_CANDIDATE_SCORE = 0.3;
+const MIN_SIZE_PX = 1;
 const SUPPRESSION_IOU = 0.5;
 const VOTING_IOU = 0.6;
 
@@ -53,7 +54,7 @@ function classifyCell(
   // A truck's rear splits its score between classes, so they count by their L2 norm.
   const score = Math.min(1, Math.hypot(car, bus, train, truck));
   if (motorcycle > score) {
-    return {label: 'motorcycle', score: motorcycle};
+    return {label: 'motorcycle', score: Math.min(1, motorcycle)};
   }
   return {label: car >= Math.max(bus, train, truck) ? 'car' : 'truck', score};
 }
@@ -77,7 +78,7 @@ function decodeCandidates({scores, distances}: ModelOutputs): Detection[] {
     const {label, score} = classifyCell(scores, offset);
     if (score >= MIN_CANDIDATE_SCORE) {
       const box = decodeBox(distances, offset / classCount);
-      if (box[2] > box[0] && box[3] > box[1]) {
+      if (box[2] - box[0] >= MIN_SIZE_PX && box[3] - box[1] >= MIN_SIZE_PX) {
         candidates.push({box, label, score});
       }
     }

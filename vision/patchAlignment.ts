@@ -9,6 +9,8 @@ const MAX_ITERATION_COUNT = 3;
 const MAX_STEP = 2;
 /** Neighbouring residuals are correlated, so the fit understates its error by about this factor. */
 const SIGMA_FACTOR = 5;
+/** Stopping at a tolerance leaves this much, however small the residual. */
+const MIN_SCALE_SIGMA = 0.002;
 
 export interface PatchMatch {
   /** Where the template is in the band's frame. */
@@ -29,7 +31,8 @@ function correctSigma(
   // Samples closer than a band pixel repeat each other's information.
   const sampleSpacingPx =
     (BAND_WIDTH_PX * getBoxWidth(region)) / getBoxWidth(cropBox) / size;
-  return (SIGMA_FACTOR * fitSigma) / Math.sqrt(sampleSpacingPx);
+  const sigma = (SIGMA_FACTOR * fitSigma) / Math.sqrt(sampleSpacingPx);
+  return Math.max(sigma, MIN_SCALE_SIGMA);
 }
 
 /**

@@ -6,7 +6,11 @@ export const RECORDING_FILE_NAME = 'input.json';
 
 const VEHICLE_LABELS: VehicleLabel[] = ['car', 'truck', 'motorcycle'];
 
-const requiredNumber = number().required();
+// JSON.parse turns a literal such as 1e999 into Infinity.
+const finiteNumber = number().test('finite', '${path} must be finite', value =>
+  Number.isFinite(value ?? 0),
+);
+export const requiredNumber = finiteNumber.required();
 const positiveNumber = requiredNumber.positive();
 const fraction = number().min(0).max(1);
 
@@ -29,15 +33,16 @@ const frameSchema = object({
   rollDeg: requiredNumber,
   yawRateDegPerS: requiredNumber,
   /** Absent between location updates; null for an update without speed. */
-  speedMps: number().nullable(),
+  speedMps: finiteNumber.nullable(),
   image: string().min(1),
   meanLuma: fraction,
   detections: array(detectionSchema),
 }).test(
   'has-content',
   '${path} must have either image, or meanLuma and detections',
-  ({image, meanLuma, detections}) =>
-    image !== undefined || (meanLuma !== undefined && detections !== undefined),
+  frame =>
+    frame?.image !== undefined ||
+    (frame?.meanLuma !== undefined && frame.detections !== undefined),
 );
 
 const recordingSchema = object({
@@ -54,7 +59,7 @@ const recordingSchema = object({
     rollDeg: requiredNumber,
     hoodLineY: fraction.required(),
     laneCenterX: fraction.required(),
-    bumperOffsetM: number().min(0),
+    bumperOffsetM: finiteNumber.min(0),
   }).required(),
   thresholdS: positiveNumber,
   frames: array(frameSchema).required(),
