@@ -33,6 +33,7 @@ const STATES: Record<string, PreviewOptions> = {
       settings: {highContrast: true, cbPalette: true},
     }),
   },
+  'home-small-no-drives': {seed: createDriverSeed(), phoneName: 'small'},
   'home-small': {seed: createHistorySeed(12), phoneName: 'small'},
   'home-small-large-text': {
     seed: createHistorySeed(12),

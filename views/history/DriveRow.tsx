@@ -11,6 +11,7 @@ import {Text} from '../../components/Text';
 import {Touchable} from '../../components/Touchable';
 import {useFormatters} from '../../helpers/locale/useFormatters';
 import {MIN_TOUCH_SIZE} from '../../helpers/theme/metrics';
+import {useTheme} from '../../helpers/theme/useTheme';
 import {useNavigator} from '../../services/context';
 import {deleteDrive} from '../../store/deletedDrives';
 import {computeCoverage, type Drive} from '../../store/drives';
@@ -23,6 +24,7 @@ export function DriveRow({drive}: {drive: Drive}): ReactNode {
     useFormatters();
   const describeMedianGap = useDescribeMedianGap();
   const navigator = useNavigator();
+  const {isLargeText} = useTheme();
   const date = formatDateTime(drive.startedAt);
   const gap = drive.medianGapS === null ? null : formatGap(drive.medianGapS);
   const durationParts = formatDuration(drive.durationS);
@@ -42,8 +44,8 @@ export function DriveRow({drive}: {drive: Drive}): ReactNode {
       onPress={() =>
         navigator.push({name: 'Summary', props: {driveId: drive.id}})
       }
-      style={styles.row}>
-      <View style={styles.labels}>
+      style={isLargeText ? styles.column : styles.row}>
+      <View style={!isLargeText && styles.labels}>
         <Text variant="bodyStrong">{date}</Text>
         <Text variant="caption" color="textMuted">
           {formatDetails('text')}
@@ -95,6 +97,7 @@ export function LockedDriveRow({drive}: {drive: Drive}): ReactNode {
 
 const styles = StyleSheet.create({
   row: {flexDirection: 'row', alignItems: 'center', gap: 8},
+  column: {gap: 4, paddingVertical: 11},
   labels: {flex: 1, paddingVertical: 11},
   lockedTitle: {flexDirection: 'row', alignItems: 'center', gap: 6},
   lockedDate: {flexShrink: 1},

@@ -1,7 +1,6 @@
 import type {ReactNode} from 'react';
 import {useIntl} from 'react-intl';
 import {StyleSheet, View} from 'react-native';
-import {useSafeAreaFrame} from 'react-native-safe-area-context';
 import {Card} from '../../components/Card';
 import {CompactHistogram} from '../../components/charts/Histogram';
 import {
@@ -18,15 +17,19 @@ import {useNavigator} from '../../services/context';
 import type {Drive} from '../../store/drives';
 import {messages} from './messages';
 
-/** On a shorter screen the histogram would push every link out of view. */
-const MIN_HISTOGRAM_FRAME_HEIGHT = 700;
+interface LastDriveCardProps {
+  drive: Drive;
+  hasHistogram: boolean;
+}
 
-export function LastDriveCard({drive}: {drive: Drive}): ReactNode {
+export function LastDriveCard({
+  drive,
+  hasHistogram,
+}: LastDriveCardProps): ReactNode {
   const {formatMessage} = useIntl();
   const {formatDateTime, formatDuration} = useFormatters();
   const describeMedianGap = useDescribeMedianGap();
   const navigator = useNavigator();
-  const isFrameTall = useSafeAreaFrame().height >= MIN_HISTOGRAM_FRAME_HEIGHT;
   // Renders again after the background, where "Today" can become "Yesterday".
   useForegroundEpochMs();
   const title = formatMessage(messages.lastDrive, {
@@ -54,7 +57,7 @@ export function LastDriveCard({drive}: {drive: Drive}): ReactNode {
             <Text fontSize={15} color="textMuted" style={styles.caption}>
               {formatMessage(messages.medianGapOver, {duration})}
             </Text>
-            {isFrameTall && (
+            {hasHistogram && (
               <View style={styles.histogram}>
                 <CompactHistogram drive={drive} />
               </View>
