@@ -32,13 +32,14 @@ export function paintBox(
   getLuma: (x: number, y: number) => number,
 ): void {
   const [left, top, right, bottom] = clipBox(box, BAND_BOX);
+  const firstColumn = Math.floor(left);
   for (let row = Math.floor(top); row < bottom; row++) {
-    for (let column = Math.floor(left); column < right; column++) {
-      const offset = (row * BAND_WIDTH_PX + column) * CHANNEL_COUNT;
+    let offset = (row * BAND_WIDTH_PX + firstColumn) * CHANNEL_COUNT;
+    for (let column = firstColumn; column < right; column++) {
       const luma = getLuma(column + 0.5, row + 0.5);
-      pixels[offset] = luma;
-      pixels[offset + 1] = luma;
-      pixels[offset + 2] = luma;
+      pixels[offset++] = luma;
+      pixels[offset++] = luma;
+      pixels[offset++] = luma;
     }
   }
 }
