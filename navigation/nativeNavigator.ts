@@ -1,4 +1,4 @@
-import {BackHandler} from 'react-native';
+import {BackHandler, Keyboard} from 'react-native';
 import {
   Navigation,
   OptionsModalPresentationStyle,
@@ -20,6 +20,27 @@ export interface NativeNavigation {
   createNavigator(componentId: string, isModalRoot: boolean): Navigator;
 }
 
+/**
+ * Returns a function that runs one transition at a time and drops the others. A double
+ * tap would otherwise open a screen twice, pop two screens or start two drives.
+ */
+function createTransitionRunner() {
+  let isRunning = false;
+  return async (startTransition: () => Promise<string>): Promise<void> => {
+    if (isRunning) {
+      return;
+    }
+    isRunning = true;
+    // Android keeps the keyboard open, and insets the next screen by it.
+    Keyboard.dismiss();
+    try {
+      await startTransition();
+    } finally {
+      isRunning = false;
+    }
+  };
+}
+
 export function createNativeNavigation(app: App): NativeNavigation {
   let visibleComponentId: string | null = null;
   Navigation.events().registerComponentDidAppearListener(({componentId}) => {
@@ -37,9 +58,9 @@ export function createNativeNavigation(app: App): NativeNavigation {
     };
   }
 
-  function setRoot(...routes: Route[]): void {
+  function setRoot(...routes: Route[]): Promise<string> {
     const children = routes.map(route => createLayout(route));
-    Navigation.setRoot({root: {stack: {children}}});
+    return Navigation.setRoot({root: {stack: {children}}});
   }
 
   function showModal(route: Route): Promise<string> {
@@ -57,30 +78,18 @@ export function createNativeNavigation(app: App): NativeNavigation {
     componentId: string,
     isModalRoot: boolean,
   ): Navigator {
-    let isOpeningScreen = false;
-
-    // A second tap during the transition would open the screen twice.
-    async function openOnce(openScreen: () => Promise<string>): Promise<void> {
-      if (isOpeningScreen) {
-        return;
-      }
-      isOpeningScreen = true;
-      try {
-        await openScreen();
-      } finally {
-        isOpeningScreen = false;
-      }
-    }
-
+    const runTransition = createTransitionRunner();
     return {
-      setRoot,
+      setRoot: (...routes) => runTransition(() => setRoot(...routes)),
       push: route =>
-        openOnce(() => Navigation.push(componentId, createLayout(route))),
-      showModal: route => openOnce(() => showModal(route)),
+        runTransition(() => Navigation.push(componentId, createLayout(route))),
+      showModal: route => runTransition(() => showModal(route)),
       close: () =>
-        isModalRoot
-          ? Navigation.dismissModal(componentId)
-          : Navigation.pop(componentId),
+        runTransition(() =>
+          isModalRoot
+            ? Navigation.dismissModal(componentId)
+            : Navigation.pop(componentId),
+        ),
       dismissAllModals: () => Navigation.dismissAllModals(),
       setAppearance: appearance =>
         Navigation.mergeOptions(

@@ -7,18 +7,7 @@ import type {ScreenAppearance, ScreenName} from '../services/navigator';
 const TITLE_FONT_SIZE = 17;
 const SUBTITLE_FONT_SIZE = 13;
 
-// Android's `landscape` is one direction only.
-const LANDSCAPE = Platform.OS === 'android' ? 'sensorLandscape' : 'landscape';
-
-// A screen sets its title as it renders, so it appears only after that.
-const AFTER_RENDER = {waitForRender: true};
-
 export const DEFAULT_OPTIONS: Options = {
-  animations: {
-    setRoot: AFTER_RENDER,
-    push: AFTER_RENDER,
-    showModal: AFTER_RENDER,
-  },
   layout: {orientation: ['portrait']},
   topBar: {elevation: 0, noBorder: true},
 };
@@ -51,7 +40,9 @@ export function createAppearanceOptions({
       },
       backButton: {
         color: textColor,
-        displayMode: 'minimal',
+        // iOS ignores `color` when `displayMode` is set, and its history menu would list the empty titles.
+        showTitle: false,
+        enableMenu: false,
         accessibilityLabel: topBar?.backLabel,
         testID: 'back-button',
       },
@@ -64,14 +55,18 @@ export function createScreenOptions(
   appearance: ScreenAppearance,
 ): Options {
   const options = createAppearanceOptions(appearance);
-  const isLandscape = SCREENS[name].layout === 'camera';
+  const isCamera = SCREENS[name].layout === 'camera';
+  // Android's `landscape` is one direction only.
+  const landscape = Platform.OS === 'android' ? 'sensorLandscape' : 'landscape';
   return {
     ...options,
     layout: {
       ...options.layout,
-      orientation: isLandscape ? [LANDSCAPE] : ['portrait'],
-      autoHideHomeIndicator: isLandscape,
+      orientation: [isCamera ? landscape : 'portrait'],
+      autoHideHomeIndicator: isCamera,
     },
-    statusBar: {...options.statusBar, visible: !isLandscape},
+    // Android insets a screen by each visible system bar.
+    statusBar: {...options.statusBar, visible: !isCamera},
+    navigationBar: {...options.navigationBar, visible: !isCamera},
   };
 }

@@ -22,6 +22,7 @@ export function startApp(services: Services): void {
     const [navigator] = useState(() =>
       navigation.createNavigator(componentId, isModalRoot),
     );
+    // Without initialMetrics, the insets are only those that the native layout has not applied.
     return (
       <SafeAreaProvider>
         <app.ScreenRoot route={route} navigator={navigator} />
