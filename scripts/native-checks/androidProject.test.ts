@@ -92,6 +92,20 @@ describe('manifest', () => {
     ).toEqual(expect.arrayContaining(['orientation', 'screenSize']));
   });
 
+  it('launches in portrait on a phone that is mounted in landscape', () => {
+    expect(manifest.application.activity['android:screenOrientation']).toBe(
+      'portrait',
+    );
+  });
+
+  it('keeps the requested orientation on a large screen', () => {
+    expect(manifest.application.property).toEqual({
+      'android:name':
+        'android.window.PROPERTY_COMPAT_ALLOW_RESTRICTED_RESIZABILITY',
+      'android:value': 'true',
+    });
+  });
+
   it('makes speech engines visible', () => {
     expect(manifest.queries.intent.action['android:name']).toBe(
       'android.intent.action.TTS_SERVICE',

@@ -43,12 +43,20 @@
         <uses-native-library android:name="libGLES_mali.so" android:required="false" />
         <uses-native-library android:name="libPVROCL.so" android:required="false" />
 
-        <!-- configChanges keeps the activity alive through a rotation, a theme change or a Bluetooth accessory. -->
+        <!-- Android 16 otherwise ignores a screen's orientation on an unfolded phone, and measuring needs landscape. -->
+        <property android:name="android.window.PROPERTY_COMPAT_ALLOW_RESTRICTED_RESIZABILITY" android:value="true" />
+
+        <!--
+            configChanges keeps the activity alive through a rotation, a theme change or a Bluetooth accessory.
+            screenOrientation applies until the first screen: react-native-navigation measures the status bar
+            once, and it is lower in landscape.
+        -->
         <activity
             android:name=".MainActivity"
             android:configChanges="keyboard|keyboardHidden|navigation|orientation|screenLayout|screenSize|smallestScreenSize|uiMode"
             android:exported="true"
             android:launchMode="singleTask"
+            android:screenOrientation="portrait"
             android:windowSoftInputMode="adjustResize">
             <intent-filter>
                 <action android:name="android.intent.action.MAIN" />
