@@ -95,6 +95,20 @@ describe('purchase', () => {
     expect((await billing.purchase(yearly)).status).toBe('purchased');
   });
 
+  it('finishes an earlier purchase before it starts another', async () => {
+    let resolveFinish;
+    setPurchases(createPurchase(monthly));
+    StoreBilling.finishPurchase.mockReturnValue(
+      new Promise(resolve => (resolveFinish = resolve)),
+    );
+    const result = billing.purchase(yearly);
+    await new Promise(setImmediate);
+    expect(StoreBilling.startPurchase).not.toHaveBeenCalled();
+
+    resolveFinish();
+    expect(await result).toEqual({status: 'cancelled'});
+  });
+
   it.each(['cancelled', 'pending'])('returns status %s', async status => {
     StoreBilling.startPurchase.mockResolvedValue({status});
     expect(await billing.purchase(yearly)).toEqual({status});

@@ -48,11 +48,11 @@ async function getProducts(): Promise<Product[]> {
 }
 
 /**
- * Not awaited, so that a paid purchase unlocks even when finishing fails. The
+ * Never rejects, so that a paid purchase unlocks even when finishing fails. The
  * store keeps reporting it as unfinished, and the next read tries again.
  */
-function finishPurchases(purchases: StorePurchase[]): void {
-  Promise.allSettled(
+async function finishPurchases(purchases: StorePurchase[]): Promise<void> {
+  await Promise.allSettled(
     purchases
       .filter(shouldFinishPurchase)
       .map(({purchaseId}) => StoreBilling.finishPurchase(purchaseId)),
@@ -124,7 +124,10 @@ async function purchaseProduct(
   if (!isPremiumProduct(productId)) {
     throw new Error(`Unknown productId ${productId}`);
   }
-  const purchases = await readPurchases();
+  const purchases = await StoreBilling.getPurchases();
+  // StoreKit answers with an unfinished transaction instead of selling again, and
+  // Google Play refuses to replace an unacknowledged subscription.
+  await finishPurchases(purchases);
   const nowMs = clock.getEpochMs();
   const existingResult = findExistingResult(productId, purchases, nowMs);
   if (existingResult) {
