@@ -39,7 +39,6 @@ export function ConfirmDialog({
       modalProps={{
         accessibilityLabel: cancelLabel,
         overlayBackgroundColor: colors.scrim,
-        supportedOrientations: ['portrait', 'landscape'],
       }}>
       <ScrollView contentContainerStyle={styles.content}>
         <Text role="heading" variant="heading">
