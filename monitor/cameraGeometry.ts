@@ -5,9 +5,11 @@ import type {Attitude, Calibration} from './types';
 
 /** An edge this close to the visible region's border may be cut by it. */
 const CLIP_MARGIN_RAD = 0.004;
-const MIN_BOX_SIZE_PX = 4;
+/** A detector draws a box about one input pixel larger than the vehicle. */
+const BOX_PADDING_RAD = 0.0015;
+const MIN_BOX_SIZE_RAD = 0.005;
 /** A phone tilted further sees no road, and the geometry would diverge. */
-const MAX_TILT_DEG = 45;
+const MAX_TILT_DEG = 30;
 
 /** How the camera sees the road in one frame. The attitude is against the road. */
 export interface RoadView extends Attitude {
@@ -59,10 +61,11 @@ export function createRoadView(
 /** Returns the visible part of `box`, or null when it is too small to measure or not finite. */
 export function findVisiblePart(box: Box, view: RoadView): Box | null {
   const part = clipBox(box, view.visibleBox);
+  const minSizePx = MIN_BOX_SIZE_RAD * view.camera.focalLengthPx;
   const isMeasurable =
     box.every(Number.isFinite) &&
-    getBoxWidth(part) >= MIN_BOX_SIZE_PX &&
-    getBoxHeight(part) >= MIN_BOX_SIZE_PX;
+    getBoxWidth(part) >= minSizePx &&
+    getBoxHeight(part) >= minSizePx;
   return isMeasurable ? part : null;
 }
 
@@ -81,10 +84,12 @@ export function computeLevelBox(box: Box, view: RoadView): LevelBox {
   const rollSine = Math.sin(toRadians(view.rollDeg));
   const rollCosine = Math.cos(toRadians(view.rollDeg));
 
-  const width = getBoxWidth(box) / focalLengthPx;
-  const height = getBoxHeight(box) / focalLengthPx;
   const imageX = ((box[0] + box[2]) / 2 - principalXPx) / focalLengthPx;
   const imageY = ((box[1] + box[3]) / 2 - principalYPx) / focalLengthPx;
+  // Pitch brings one side of the image nearer to the camera, which magnifies it.
+  const magnification = Math.cos(pitchRad) + imageY * Math.sin(pitchRad);
+  const width = getBoxWidth(box) / focalLengthPx - BOX_PADDING_RAD;
+  const height = getBoxHeight(box) / focalLengthPx - BOX_PADDING_RAD;
   const laneX = (view.laneCenterXPx - principalXPx) / focalLengthPx;
   const centerX =
     (imageX - laneX) * rollCosine - (imageY - Math.tan(pitchRad)) * rollSine;
@@ -92,9 +97,9 @@ export function computeLevelBox(box: Box, view: RoadView): LevelBox {
 
   const marginPx = CLIP_MARGIN_RAD * focalLengthPx;
   return {
-    left: centerX - width / 2,
-    right: centerX + width / 2,
-    height,
+    left: (centerX - width / 2) / magnification,
+    right: (centerX + width / 2) / magnification,
+    height: height / magnification ** 2,
     depression: Math.tan(Math.atan(bottomY) - pitchRad),
     isLeftClipped: box[0] < visibleBox[0] + marginPx,
     isRightClipped: box[2] > visibleBox[2] - marginPx,

@@ -10,6 +10,7 @@ const CONFIRMATION_SIGMA_COUNT = 3;
 // it. It counts as closing when the own car would hit it, and either it has been
 // straight ahead for a while or it is time to brake.
 const MAX_COLLISION_OFFSET_M = 1.2;
+const MIN_OBSTACLE_DURATION_MS = 300;
 const MAX_STRAIGHT_BEND_M = 0.5;
 const MIN_STRAIGHT_DURATION_MS = 1000;
 const REACTION_TIME_S = 1.2;
@@ -35,16 +36,17 @@ function computeStoppingDistance(speedMps: number): number {
 }
 
 function isObstacle(
-  {track, position, inLaneDurationMs}: InLaneTrack,
+  {position, inLaneDurationMs}: InLaneTrack,
   distanceM: number,
+  closingRateMps: number,
 ): boolean {
   const isStraightAhead =
     Math.abs(position.bendM) <= MAX_STRAIGHT_BEND_M &&
     inLaneDurationMs >= MIN_STRAIGHT_DURATION_MS;
   return (
+    inLaneDurationMs >= MIN_OBSTACLE_DURATION_MS &&
     Math.abs(position.offsetM) <= MAX_COLLISION_OFFSET_M &&
-    (isStraightAhead ||
-      distanceM <= computeStoppingDistance(getClosingRate(track).value))
+    (isStraightAhead || distanceM <= computeStoppingDistance(closingRateMps))
   );
 }
 
@@ -52,10 +54,11 @@ function isObstacle(
 export function isClosingConfirmed(
   lead: InLaneTrack,
   distanceM: number,
+  closingRateMps: number,
 ): boolean {
   const {value, variance} = getClosingRate(lead.track);
   return (
     value >= CONFIRMATION_SIGMA_COUNT * Math.sqrt(variance) &&
-    (lead.position.isDrivingAway || isObstacle(lead, distanceM))
+    (lead.position.isDrivingAway || isObstacle(lead, distanceM, closingRateMps))
   );
 }

@@ -105,6 +105,9 @@ export function createDriveMonitor({
       return output;
     },
     checkFrameTimeout(timestampMs) {
+      if (!Number.isFinite(timestampMs)) {
+        return null;
+      }
       firstCheckMs ??= timestampMs;
       if (timestampMs - (latestFrameMs ?? firstCheckMs) < FRAME_TIMEOUT_MS) {
         return null;

@@ -7,6 +7,9 @@ import type {Estimate} from './math';
 const REMOUNT_SIGMA_RAD = toRadians(1);
 /** How far the mount and the car's load move the pitch in one second. */
 const DRIFT_SIGMA_RAD = toRadians(0.04);
+/** A larger error than hills cause means that the phone has slipped, and the estimate follows faster. */
+const MIN_SLIP_ERROR_RAD = toRadians(1.5);
+const SLIP_SIGMA_RAD = toRadians(0.25);
 /** A hill ahead moves all vehicles together, by this much and for about this long. */
 const HILL_SIGMA_RAD = toRadians(0.3);
 const HILL_DURATION_S = 2;
@@ -43,26 +46,28 @@ export function createHorizonEstimator(
   const initialVariance = REMOUNT_SIGMA_RAD ** 2;
   let pitch: Estimate = {value: initialPitchRad, variance: initialVariance};
 
+  function addDrift(sigmaRad: number, elapsedS: number): void {
+    const variance = pitch.variance + sigmaRad ** 2 * elapsedS;
+    pitch = {value: pitch.value, variance: Math.min(variance, initialVariance)};
+  }
+
   return {
     update(contacts, cameraHeightM, elapsedS) {
-      pitch = {
-        value: pitch.value,
-        variance: Math.min(
-          pitch.variance + DRIFT_SIGMA_RAD ** 2 * elapsedS,
-          initialVariance,
-        ),
-      };
-      if (contacts.length > 0) {
-        const error = contacts
-          .map(contact => measurePitchError(contact, cameraHeightM))
-          .reduce(fuseEstimates);
-        pitch = fuseEstimates(pitch, {
-          value: pitch.value + error.value,
-          variance:
-            ((error.variance + HILL_SIGMA_RAD ** 2) * HILL_DURATION_S) /
-            elapsedS,
-        });
+      addDrift(DRIFT_SIGMA_RAD, elapsedS);
+      if (contacts.length === 0) {
+        return;
       }
+      const error = contacts
+        .map(contact => measurePitchError(contact, cameraHeightM))
+        .reduce(fuseEstimates);
+      if (Math.abs(error.value) >= MIN_SLIP_ERROR_RAD) {
+        addDrift(SLIP_SIGMA_RAD, elapsedS);
+      }
+      pitch = fuseEstimates(pitch, {
+        value: pitch.value + error.value,
+        variance:
+          ((error.variance + HILL_SIGMA_RAD ** 2) * HILL_DURATION_S) / elapsedS,
+      });
     },
     reset(pitchRad) {
       pitch = {value: pitchRad, variance: initialVariance};

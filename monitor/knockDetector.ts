@@ -5,49 +5,71 @@ import type {Attitude} from './types';
 /** No road tilts a car this far this quickly and leaves it there. */
 const MIN_STEP_DEG = 3;
 const STEP_DURATION_MS = 300;
-/** The attitude is steady for this long on both sides of a knock, unlike on a speed bump or a ramp. */
+/** The share of the change that falls within STEP_DURATION_MS; on a ramp it is less. */
+const MIN_SUDDEN_RATIO = 0.75;
+/** The attitude is steady for this long on both sides of a knock, unlike on a speed bump. */
 const STEADY_DURATION_MS = 1400;
-const MAX_STEADY_SPREAD_DEG = 1.5;
+/** The root mean square deviation of a steady attitude, as a share of the step. */
+const MAX_DEVIATION_RATIO = 0.15;
 
-const WINDOW_DURATION_MS = 2 * STEADY_DURATION_MS + STEP_DURATION_MS;
+export const KNOCK_WINDOW_MS = 2 * STEADY_DURATION_MS + STEP_DURATION_MS;
 
 export interface KnockDetector {
   /** Returns the change of attitude, once for each knock. */
   update(motion: OwnMotion): Attitude | null;
-  /** Forgets the earlier readings. */
-  reset(): void;
 }
 
-/** Returns the mean of anglesDeg, or null when they are not steady. */
-function findSteadyAngle(anglesDeg: number[]): number | null {
-  const spreadDeg = Math.max(...anglesDeg) - Math.min(...anglesDeg);
-  return anglesDeg.length > 1 && spreadDeg <= MAX_STEADY_SPREAD_DEG
-    ? anglesDeg.reduce((sum, angleDeg) => sum + angleDeg) / anglesDeg.length
-    : null;
+function computeAngleBetween(first: Attitude, second: Attitude): number {
+  return Math.hypot(
+    first.pitchDeg - second.pitchDeg,
+    first.rollDeg - second.rollDeg,
+  );
 }
 
-function findSteadyAttitude(motions: OwnMotion[]): Attitude | null {
-  const pitchDeg = findSteadyAngle(motions.map(motion => motion.pitchDeg));
-  const rollDeg = findSteadyAngle(motions.map(motion => motion.rollDeg));
-  return pitchDeg === null || rollDeg === null ? null : {pitchDeg, rollDeg};
+function computeMean(values: number[]): number {
+  return values.reduce((sum, value) => sum + value) / values.length;
+}
+
+function summarizeAttitudes(
+  attitudes: Attitude[],
+): Attitude & {deviationDeg: number} {
+  const mean = {
+    pitchDeg: computeMean(attitudes.map(attitude => attitude.pitchDeg)),
+    rollDeg: computeMean(attitudes.map(attitude => attitude.rollDeg)),
+  };
+  const squares = attitudes.map(
+    attitude => computeAngleBetween(attitude, mean) ** 2,
+  );
+  return {...mean, deviationDeg: Math.sqrt(computeMean(squares))};
 }
 
 function findStep(motions: OwnMotion[], timestampMs: number): Attitude | null {
   const stepEndMs = timestampMs - STEADY_DURATION_MS;
   const stepStartMs = stepEndMs - STEP_DURATION_MS;
-  const before = findSteadyAttitude(
-    motions.filter(motion => motion.timestampMs <= stepStartMs),
-  );
-  const after = findSteadyAttitude(
-    motions.filter(motion => motion.timestampMs >= stepEndMs),
-  );
-  if (before === null || after === null) {
+  const earlier = motions.filter(motion => motion.timestampMs <= stepStartMs);
+  const later = motions.filter(motion => motion.timestampMs >= stepEndMs);
+  // Across a pause in the frames, a hill would look like a step.
+  if (
+    earlier.length === 0 ||
+    later[0].timestampMs - earlier[earlier.length - 1].timestampMs >
+      2 * STEP_DURATION_MS
+  ) {
     return null;
   }
-  const pitchDeg = after.pitchDeg - before.pitchDeg;
-  const rollDeg = after.rollDeg - before.rollDeg;
-  return Math.hypot(pitchDeg, rollDeg) >= MIN_STEP_DEG
-    ? {pitchDeg, rollDeg}
+  const before = summarizeAttitudes(earlier);
+  const after = summarizeAttitudes(later);
+  const stepDeg = computeAngleBetween(before, after);
+  const suddenDeg = computeAngleBetween(earlier[earlier.length - 1], later[0]);
+  const isKnock =
+    stepDeg >= MIN_STEP_DEG &&
+    suddenDeg >= MIN_SUDDEN_RATIO * stepDeg &&
+    Math.max(before.deviationDeg, after.deviationDeg) <=
+      MAX_DEVIATION_RATIO * stepDeg;
+  return isKnock
+    ? {
+        pitchDeg: after.pitchDeg - before.pitchDeg,
+        rollDeg: after.rollDeg - before.rollDeg,
+      }
     : null;
 }
 
@@ -57,7 +79,7 @@ export function createKnockDetector(): KnockDetector {
   return {
     update(motion) {
       motions = [
-        ...selectRecent(motions, motion.timestampMs, WINDOW_DURATION_MS),
+        ...selectRecent(motions, motion.timestampMs, KNOCK_WINDOW_MS),
         motion,
       ];
       const step = findStep(motions, motion.timestampMs);
@@ -65,9 +87,6 @@ export function createKnockDetector(): KnockDetector {
         motions = [];
       }
       return step;
-    },
-    reset() {
-      motions = [];
     },
   };
 }

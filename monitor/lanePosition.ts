@@ -4,6 +4,8 @@ import type {Track} from './track';
 
 /** Below this speed, the yaw rate's noise would bend the lane too much. */
 const MIN_CURVATURE_SPEED_MPS = 3;
+/** The yaw rate of steering corrections on a straight road. */
+const STEERING_NOISE_RAD_PER_S = toRadians(0.3);
 const MAX_TURN_RAD = toRadians(90);
 const MIN_MOVING_SPEED_MPS = 3;
 /** On a road whose curvature changes linearly, the far heading has this weight against the own curvature. */
@@ -21,6 +23,8 @@ export interface LanePosition {
   offsetM: number;
   /** How far the lane's centre is from straight ahead, at the vehicle's range. */
   bendM: number;
+  /** How far steering corrections could move that centre. */
+  steeringErrorM: number;
   /** How far the lane turns on the way to the vehicle. */
   turnRad: number;
   /** False for a vehicle that stands, crosses or comes closer, and while its speed is uncertain. */
@@ -39,9 +43,8 @@ export function computeLanePosition(track: Track, path: OwnPath): LanePosition {
   const isDrivingAway =
     forwardMps - 2 * Math.sqrt(closingRate.variance) > MIN_MOVING_SPEED_MPS;
 
-  const ownTurnRad =
-    (-toRadians(path.yawRateDegPerS) * rangeM) /
-    Math.max(path.speedMps, MIN_CURVATURE_SPEED_MPS);
+  const travelTimeS = rangeM / Math.max(path.speedMps, MIN_CURVATURE_SPEED_MPS);
+  const ownTurnRad = -toRadians(path.yawRateDegPerS) * travelTimeS;
   const headingRad = Math.atan2(track.lateral.velocityMps * scale, forwardMps);
   const turnRad = isDrivingAway
     ? interpolate(ownTurnRad, headingRad, HEADING_WEIGHT)
@@ -51,6 +54,7 @@ export function computeLanePosition(track: Track, path: OwnPath): LanePosition {
   return {
     offsetM: track.lateral.positionM * scale - bendM,
     bendM,
+    steeringErrorM: (rangeM * STEERING_NOISE_RAD_PER_S * travelTimeS) / 2,
     turnRad,
     isDrivingAway,
   };

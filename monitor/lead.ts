@@ -43,6 +43,7 @@ export function measureLead(
   const scaleVariance =
     track.logScale.variance +
     (isHeightLearned ? 0 : UNLEARNED_RANGE_SIGMA ** 2);
+  const closingRateMps = estimateClosingRate(track, speedMps);
   const priorScale = Math.exp(
     computeScalePrior(track.label, track.shape.value).value,
   );
@@ -57,7 +58,11 @@ export function measureLead(
       getNominalRange(track) * priorScale,
       bumperOffsetM,
     ),
-    closingRateMps: estimateClosingRate(track, speedMps),
-    isClosingConfirmed: isClosingConfirmed(inLaneTrack, distanceM),
+    closingRateMps,
+    isClosingConfirmed: isClosingConfirmed(
+      inLaneTrack,
+      distanceM,
+      closingRateMps,
+    ),
   };
 }

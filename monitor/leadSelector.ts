@@ -4,6 +4,7 @@ import {toRadians} from './math';
 import {getClosingRate, getRange, getScale} from './track';
 import type {Track} from './track';
 
+/** The exit is wider than the entry, so a vehicle near the lane's edge does not flicker. */
 const ENTRY_HALF_WIDTH_M = 1.5;
 const EXIT_HALF_WIDTH_M = 2.1;
 /** The present yaw rate does not predict the path through more of a turn than this. */
@@ -47,10 +48,17 @@ function isCrossing({track, position}: LocatedTrack): boolean {
   );
 }
 
+/** A vehicle that does not drive away may be parked beside the lane, so the doubt counts against it. */
+function computeEntryHalfWidth(position: LanePosition): number {
+  return (
+    ENTRY_HALF_WIDTH_M - (position.isDrivingAway ? 0 : position.steeringErrorM)
+  );
+}
+
 function canEnterLane(candidate: LocatedTrack): boolean {
   const {track, position} = candidate;
   return (
-    Math.abs(position.offsetM) < ENTRY_HALF_WIDTH_M &&
+    Math.abs(position.offsetM) < computeEntryHalfWidth(position) &&
     Math.abs(position.turnRad) < MAX_ENTRY_TURN_RAD &&
     // A box at the frame's side is a vehicle alongside, whose range is a guess.
     !isWidthClipped(track.levelBox) &&

@@ -1,20 +1,15 @@
-import {clamp, computeSmoothingWeight, interpolate} from './math';
+import {computeSmoothingWeight, interpolate} from './math';
 import {selectRecent} from './timeWindow';
 import type {MotionReading} from './types';
 
 /** Readings arrive before the frame that they describe, by the frame's analysis time. */
 const HISTORY_DURATION_MS = 1000;
 const YAW_RATE_TIME_CONSTANT_S = 0.3;
-/** Slower changes of pitch are the road's grade, which the vehicles ahead share. */
-const GRADE_TIME_CONSTANT_S = 1;
-/** The suspension's travel; more is the gravity reading's error under braking. */
-const MAX_BODY_PITCH_DEG = 1;
+/** In degrees or degrees per second; a larger value is a sensor fault. */
 const MAX_READING_MAGNITUDE = 360;
 
 export interface OwnMotion extends MotionReading {
   timestampMs: number;
-  /** The car's short-term pitch against the road. */
-  bodyPitchDeg: number;
   /** Smoothed, so that steering corrections bend the lane less. */
   meanYawRateDegPerS: number;
 }
@@ -37,9 +32,6 @@ function smoothReading(
   reading: MotionReading,
 ): OwnMotion {
   const elapsedS = (timestampMs - previous.timestampMs) / 1000;
-  const bodyPitchDeg =
-    (previous.bodyPitchDeg + reading.pitchDeg - previous.pitchDeg) *
-    (1 - computeSmoothingWeight(elapsedS, GRADE_TIME_CONSTANT_S));
   return {
     ...reading,
     timestampMs,
@@ -48,7 +40,6 @@ function smoothReading(
       reading.yawRateDegPerS,
       computeSmoothingWeight(elapsedS, YAW_RATE_TIME_CONSTANT_S),
     ),
-    bodyPitchDeg: clamp(bodyPitchDeg, -MAX_BODY_PITCH_DEG, MAX_BODY_PITCH_DEG),
   };
 }
 
@@ -67,7 +58,6 @@ export function createMotionTracker(): MotionTracker {
           ? {
               ...reading,
               timestampMs,
-              bodyPitchDeg: 0,
               meanYawRateDegPerS: reading.yawRateDegPerS,
             }
           : smoothReading(previous, timestampMs, reading),

@@ -1,7 +1,7 @@
 import {MIN_GAP_SPEED_MPS} from './gapEstimate';
 import type {GroundContact} from './groundContact';
 import {createHorizonEstimator} from './horizonEstimator';
-import {createKnockDetector} from './knockDetector';
+import {createKnockDetector, KNOCK_WINDOW_MS} from './knockDetector';
 import {
   computeSmoothingWeight,
   interpolate,
@@ -15,6 +15,8 @@ import type {Attitude} from './types';
 const MAX_MOUNT_OFFSET_DEG = 4;
 /** No road is steeper, so beyond it gravity alone shows that the phone has moved. */
 const MAX_ROAD_TILT_DEG = 20;
+/** Longer than the speed takes to show braking. */
+const MIN_TILT_DURATION_S = 1.8;
 /** Long enough to even out the road's camber. */
 const ROLL_TIME_CONSTANT_S = 60;
 /** Above this, braking or a bend may tilt the gravity reading by degrees. */
@@ -64,6 +66,8 @@ export function createMountEstimator(calibrated: Attitude): MountEstimator {
   const horizon = createHorizonEstimator(toRadians(calibrated.pitchDeg));
   const knockDetector = createKnockDetector();
   let rollDeg = calibrated.rollDeg;
+  let sinceAccelerationS = Infinity;
+  let tiltedS = 0;
 
   function getAttitude(): Attitude {
     return {pitchDeg: toDegrees(horizon.getPitch().value), rollDeg};
@@ -72,25 +76,35 @@ export function createMountEstimator(calibrated: Attitude): MountEstimator {
   function resetAttitude(attitude: Attitude): void {
     horizon.reset(toRadians(attitude.pitchDeg));
     rollDeg = attitude.rollDeg;
-    knockDetector.reset();
+  }
+
+  function applyKnock(knock: Attitude): void {
+    const {pitchDeg} = getAttitude();
+    // After braking or a bend the step may be the sensor's error, so the vehicles decide.
+    resetAttitude(
+      sinceAccelerationS <= KNOCK_WINDOW_MS / 1000
+        ? {pitchDeg, rollDeg}
+        : {
+            pitchDeg: pitchDeg + knock.pitchDeg,
+            rollDeg: rollDeg + knock.rollDeg,
+          },
+    );
   }
 
   return {
     updateMotion(motion, speed, elapsedS) {
-      if (isAccelerating(motion, speed)) {
-        knockDetector.reset();
-        return;
-      }
-      const attitude = getAttitude();
+      const isSteady = !isAccelerating(motion, speed);
+      const isTilted =
+        computeAttitudeOffset(motion, getAttitude()) > MAX_ROAD_TILT_DEG;
+      sinceAccelerationS = isSteady ? sinceAccelerationS + elapsedS : 0;
+      tiltedS = isSteady && isTilted ? tiltedS + elapsedS : 0;
+
       const knock = knockDetector.update(motion);
-      if (computeAttitudeOffset(motion, attitude) > MAX_ROAD_TILT_DEG) {
+      if (knock !== null) {
+        applyKnock(knock);
+      } else if (tiltedS >= MIN_TILT_DURATION_S) {
         resetAttitude(motion);
-      } else if (knock !== null) {
-        resetAttitude({
-          pitchDeg: attitude.pitchDeg + knock.pitchDeg,
-          rollDeg: rollDeg + knock.rollDeg,
-        });
-      } else if (!isStanding(speed)) {
+      } else if (isSteady && !isStanding(speed)) {
         rollDeg = interpolate(
           rollDeg,
           motion.rollDeg,

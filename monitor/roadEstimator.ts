@@ -12,8 +12,9 @@ import type {OwnMotion} from './motionTracker';
 import {createMountEstimator} from './mountEstimator';
 import type {OwnSpeed} from './speedTracker';
 import {getRange} from './track';
-import type {FrameStep, Track} from './track';
+import type {Track} from './track';
 import {createTracker} from './tracker';
+import type {FrameStep} from './trackPrediction';
 import type {Calibration, LearningProgress, TrackedVehicle} from './types';
 import {addGroundContact, estimateLogScale} from './vehicleScale';
 
@@ -66,11 +67,7 @@ export function createRoadEstimator(
     observation: FrameObservation,
     context: FrameContext,
   ): Track[] {
-    const {pitchDeg, rollDeg} = mount.getAttitude();
-    const view = createRoadView(observation, calibration, {
-      pitchDeg: pitchDeg + (context.motion?.bodyPitchDeg ?? 0),
-      rollDeg,
-    });
+    const view = createRoadView(observation, calibration, mount.getAttitude());
     const step = computeFrameStep(context, previousMotion);
     previousMotion = context.motion;
     return tracker.update(observation, view, step);

@@ -4,7 +4,7 @@ import type {
   LeadAlignment,
   VehicleLabel,
 } from '../vision/types';
-import {computeHorizonRow, computeLevelBox} from './cameraGeometry';
+import {computeLevelBox} from './cameraGeometry';
 import type {LevelBox, RoadView} from './cameraGeometry';
 import {fuseEstimates} from './math';
 import type {Estimate} from './math';
@@ -20,23 +20,26 @@ import {
   correctPosition,
   correctVelocity,
   createVelocityFilter,
-  predictFilter,
 } from './velocityFilter';
 import type {VelocityFilter} from './velocityFilter';
 
-/** Velocity variance gained per second, in m²/s³. */
-const RANGE_ACCELERATION_DENSITY = 2;
-const LATERAL_ACCELERATION_DENSITY = 3;
+/** A new vehicle may be stopped or oncoming. */
 const INITIAL_RANGE_RATE: Estimate = {value: 0, variance: 15 ** 2};
 const INITIAL_LATERAL_RATE: Estimate = {value: 0, variance: 3 ** 2};
 const LATERAL_NOISE_M = 0.15;
-const SCALE_RATIO_NOISE = 0.007;
+/** Added to an alignment's own error, for what its fit cannot see. */
+const SCALE_NOISE_RATIO = 0.007;
+/** Successive alignments share frames, so about this many count as one measurement. */
+const ALIGNMENT_OVERLAP_COUNT = 3;
 const MIN_RANGE_M = 1;
 
 /** One vehicle over time. Its filters hold nominal lengths, so a change of scale is not a motion. */
 export interface Track {
   id: number;
   box: Box;
+  /** How far the pitch reading has moved the box down since the vehicle was last seen. */
+  pitchShiftPx: number;
+  /** The label with the highest sum of scores. */
   label: VehicleLabel;
   labelScores: Record<VehicleLabel, number>;
   detectionCount: number;
@@ -68,6 +71,7 @@ export function createTrack(
   return {
     id,
     box,
+    pitchShiftPx: 0,
     label,
     labelScores: {car: 0, truck: 0, motorcycle: 0, [label]: score},
     detectionCount: 1,
@@ -110,45 +114,6 @@ export function getClosingRate(track: Track): Estimate {
   };
 }
 
-/** The camera's rotation since the previous frame. */
-export interface FrameStep {
-  elapsedS: number;
-  /** Positive nose up. */
-  pitchRad: number;
-  /** Positive to the left. */
-  yawRad: number;
-}
-
-/** Advances the filters, and moves the box with them and with the camera's rotation. */
-export function predictTrack(
-  track: Track,
-  view: RoadView,
-  {elapsedS, pitchRad, yawRad}: FrameStep,
-): void {
-  const previousRangeM = getNominalRange(track);
-  const previousLateralM = track.lateral.positionM;
-  predictFilter(track.range, elapsedS, RANGE_ACCELERATION_DENSITY);
-  predictFilter(track.lateral, elapsedS, LATERAL_ACCELERATION_DENSITY);
-  track.range.positionM -= yawRad * previousLateralM;
-  track.lateral.positionM += yawRad * previousRangeM;
-  const rangeM = getNominalRange(track);
-
-  const {focalLengthPx} = view.camera;
-  const zoom = previousRangeM / rangeM;
-  const originXPx = view.laneCenterXPx;
-  const originYPx = computeHorizonRow(view.camera, view.pitchDeg);
-  const shiftXPx =
-    (focalLengthPx * (track.lateral.positionM - previousLateralM)) / rangeM;
-  const shiftYPx = focalLengthPx * pitchRad;
-  const [left, top, right, bottom] = track.box;
-  track.box = [
-    originXPx + (left - originXPx) * zoom + shiftXPx,
-    originYPx + (top + shiftYPx - originYPx) * zoom,
-    originXPx + (right - originXPx) * zoom + shiftXPx,
-    originYPx + (bottom + shiftYPx - originYPx) * zoom,
-  ];
-}
-
 export function applyDetection(
   track: Track,
   {box, label, score}: Detection,
@@ -156,6 +121,7 @@ export function applyDetection(
   timestampMs: number,
 ): void {
   track.box = box;
+  track.pitchShiftPx = 0;
   track.detectionCount += 1;
   track.lastDetectedMs = timestampMs;
   track.lastSeenMs = timestampMs;
@@ -182,10 +148,12 @@ export function applyAlignment(
 ): void {
   const rangePerIntervalMps = getNominalRange(track) / (intervalMs / 1000);
   track.box = box;
+  track.pitchShiftPx = 0;
   track.lastSeenMs = timestampMs;
   correctVelocity(track.range, {
     value: (1 - scaleRatio) * rangePerIntervalMps,
     variance:
-      (SCALE_RATIO_NOISE ** 2 + 3 * scaleSigma ** 2) * rangePerIntervalMps ** 2,
+      (SCALE_NOISE_RATIO ** 2 + ALIGNMENT_OVERLAP_COUNT * scaleSigma ** 2) *
+      rangePerIntervalMps ** 2,
   });
 }

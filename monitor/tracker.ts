@@ -1,24 +1,23 @@
-import {computeIou, getBoxWidth} from '../vision/box';
+import {getBoxWidth} from '../vision/box';
 import type {Detection, FrameObservation, LeadAlignment} from '../vision/types';
 import {findVisiblePart} from './cameraGeometry';
 import type {RoadView} from './cameraGeometry';
-import {
-  applyAlignment,
-  applyDetection,
-  createTrack,
-  predictTrack,
-} from './track';
-import type {FrameStep, Track} from './track';
+import {matchDetections} from './detectionMatcher';
+import {applyAlignment, applyDetection, createTrack} from './track';
+import type {Track} from './track';
+import {predictTrack} from './trackPrediction';
+import type {FrameStep} from './trackPrediction';
 
 const MIN_START_SCORE = 0.5;
 /** A near vehicle scores low, so a box of this share of the crop's width starts a track at any score. */
 const NEAR_BOX_WIDTH_RATIO = 0.11;
-const MIN_MATCH_IOU = 0.25;
 /** A box seen for fewer frames may be a shadow. */
 const MIN_DETECTION_COUNT = 3;
+/** A track coasts through missed detections for this long. */
 const MAX_UNSEEN_MS = 650;
 /** Alignment alone keeps a track for this long. */
 const MAX_UNDETECTED_MS = 1500;
+/** An alignment that claims a larger change of size is faulty. */
 const MAX_SCALE_RATIO = 3;
 
 export interface Tracker {
@@ -44,7 +43,7 @@ function isAlignmentValid(alignment: LeadAlignment, view: RoadView): boolean {
     findVisiblePart(alignment.box, view) !== null &&
     alignment.intervalMs >= 1 &&
     Number.isFinite(alignment.intervalMs) &&
-    alignment.scaleSigma < 1 &&
+    Math.abs(alignment.scaleSigma) < Math.log(MAX_SCALE_RATIO) &&
     Math.abs(Math.log(alignment.scaleRatio)) < Math.log(MAX_SCALE_RATIO)
   );
 }
@@ -54,33 +53,6 @@ function canStartTrack({box, score}: Detection, view: RoadView): boolean {
     score >= MIN_START_SCORE ||
     getBoxWidth(box) >= NEAR_BOX_WIDTH_RATIO * getBoxWidth(view.visibleBox)
   );
-}
-
-/** Pairs greedily, by descending overlap. */
-function matchDetections(
-  tracks: Track[],
-  detections: Detection[],
-): Map<Detection, Track> {
-  const pairs: {track: Track; detection: Detection; iou: number}[] = [];
-  for (const track of tracks) {
-    for (const detection of detections) {
-      const iou = computeIou(track.box, detection.box);
-      if (iou >= MIN_MATCH_IOU) {
-        pairs.push({track, detection, iou});
-      }
-    }
-  }
-  pairs.sort((first, second) => second.iou - first.iou);
-
-  const matches = new Map<Detection, Track>();
-  const matchedTracks = new Set<Track>();
-  for (const {track, detection} of pairs) {
-    if (!matches.has(detection) && !matchedTracks.has(track)) {
-      matches.set(detection, track);
-      matchedTracks.add(track);
-    }
-  }
-  return matches;
 }
 
 function isCurrent(track: Track, timestampMs: number): boolean {

@@ -40,6 +40,7 @@ export interface Calibration {
 export interface GapSample {
   timestampMs: number;
   state: BannerState;
+  /** In word mode it is the coarse gap, which the screen hides. */
   gapS: number | null;
   /** From the front bumper to the lead, also when the screen hides the number. */
   distanceM: number | null;

@@ -49,7 +49,7 @@ export function addGroundContact(
   const previous = track.groundLogScale;
   track.groundLogScale =
     previous === null
-      ? {value, variance: variance * 4}
+      ? {value, variance}
       : fuseEstimates(
           {value: previous.value, variance: previous.variance * (1 + weight)},
           {value, variance: variance / weight},

@@ -15,9 +15,10 @@ interface SizePrior {
   heightSigma: number;
 }
 
+/** The outline from behind, as the detector boxes it. */
 const CAR: SizePrior = {
-  widthM: 1.78,
-  heightM: 1.55,
+  widthM: 1.72,
+  heightM: 1.5,
   widthSigma: 0.08,
   heightSigma: 0.08,
 };
