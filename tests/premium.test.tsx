@@ -143,7 +143,7 @@ describe('buying', () => {
   });
 
   it.each([
-    ['cancelled', /^Purchase canceled/],
+    ['cancelled', /^Purchase cancelled/],
     ['failed', /^The purchase didn’t go through/],
     ['pending', /^Your purchase is waiting/],
   ])('stays locked and explains a %s purchase', async (outcome, notice) => {
