@@ -58,7 +58,7 @@ it.each([
   ['Sound', 'switch', {soundOn: false}],
   ['Large readout', 'switch', {largeReadout: true}],
   ['High contrast', 'switch', {highContrast: true}],
-  ['Colour-blind palette', 'switch', {cbPalette: true}],
+  ['Color-blind palette', 'switch', {cbPalette: true}],
   ['Road', 'radio', {defaultView: 'road'}],
   ['Voice', 'radio', {alertStyle: 'voice'}],
 ])('stores a press of %s', async (name, role, expectedSettings) => {
@@ -209,7 +209,7 @@ describe('About', () => {
   });
 
   it('expands a license to its text', async () => {
-    await press('Open-source licences');
+    await press('Open-source licenses');
     await press(/^NanoDet/);
     expectText(/The model was modified/);
   });
