@@ -143,7 +143,7 @@ describe('buying', () => {
   });
 
   it.each([
-    ['cancelled', /^Purchase cancelled/],
+    ['cancelled', /^Purchase canceled/],
     ['failed', /^The purchase didn’t go through/],
     ['pending', /^Your purchase is waiting/],
   ])('stays locked and explains a %s purchase', async (outcome, notice) => {
