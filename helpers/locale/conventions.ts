@@ -63,10 +63,7 @@ export const LANGUAGE_CONVENTIONS: Record<Language, Conventions> = {
   'zh-Hans': createConventions(zhCN, 'zh-Hans', 'zh-CN', 'M月d日', 'y年M月'),
 };
 
-const NORTH_AMERICAN_SPANISH: Partial<Conventions> = {
-  dateLocale: {...es, options: {...es.options, weekStartsOn: 0}},
-  numberLocaleTag: 'es-MX',
-};
+const DECIMAL_POINT_SPANISH: Partial<Conventions> = {numberLocaleTag: 'es-MX'};
 
 /** Where a region's dates or decimal separator differ from its language's. */
 export const REGIONAL_CONVENTIONS: Record<string, Partial<Conventions>> = {
@@ -76,8 +73,17 @@ export const REGIONAL_CONVENTIONS: Record<string, Partial<Conventions>> = {
   'en-CA': {dateLocale: enCA, dayMonthPattern: 'MMM d'},
   'en-IN': {dateLocale: enIN},
   'en-NZ': {dateLocale: enNZ},
-  'es-MX': NORTH_AMERICAN_SPANISH,
-  'es-US': NORTH_AMERICAN_SPANISH,
+  'es-CU': DECIMAL_POINT_SPANISH,
+  'es-DO': DECIMAL_POINT_SPANISH,
+  'es-GT': DECIMAL_POINT_SPANISH,
+  'es-HN': DECIMAL_POINT_SPANISH,
+  'es-MX': DECIMAL_POINT_SPANISH,
+  'es-NI': DECIMAL_POINT_SPANISH,
+  'es-PA': DECIMAL_POINT_SPANISH,
+  'es-PE': DECIMAL_POINT_SPANISH,
+  'es-PR': DECIMAL_POINT_SPANISH,
+  'es-SV': DECIMAL_POINT_SPANISH,
+  'es-US': DECIMAL_POINT_SPANISH,
   'fr-CA': {dateLocale: frCA},
   'it-CH': {numberLocaleTag: 'it-CH'},
 };

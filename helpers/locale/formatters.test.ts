@@ -28,6 +28,8 @@ describe('quantities', () => {
     ['de-CH', '1.5'],
     ['es-ES', '1,5'],
     ['es-MX', '1.5'],
+    ['es-PE', '1.5'],
+    ['es-AR', '1,5'],
     ['vi-VN', '1,5'],
   ])('uses the decimal separator of %s', (deviceTag, expectedValue) => {
     expect(createFormatters(deviceTag).formatGap(1.5).value).toBe(

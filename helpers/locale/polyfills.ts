@@ -30,3 +30,12 @@ import '@formatjs/intl-numberformat/locale-data/sv.js';
 import '@formatjs/intl-numberformat/locale-data/tr.js';
 import '@formatjs/intl-numberformat/locale-data/vi.js';
 import '@formatjs/intl-numberformat/locale-data/zh-Hans.js';
+
+declare global {
+  namespace Intl {
+    interface Locale {
+      /** Polyfilled above; TypeScript's library does not declare it. */
+      getWeekInfo(): {firstDay: number};
+    }
+  }
+}

@@ -71,6 +71,10 @@ it.each([
   ['es-ES', 1],
   ['es-MX', 0],
   ['ja-JP', 0],
+  ['es-CO', 0],
+  ['en-ZA', 0],
+  ['pt-BR', 0],
+  ['de', 1],
 ])('starts the week in %s on day %d', (deviceTag, expectedDay) => {
   expect(resolve([deviceTag]).weekStartsOn).toBe(expectedDay);
 });

@@ -1,4 +1,5 @@
 import type {Day} from 'date-fns';
+import {daysInWeek} from 'date-fns/constants';
 import {LANGUAGES} from '../../i18n/languages';
 import type {Language} from '../../i18n/languages';
 import type {Settings} from '../../store/settings';
@@ -38,6 +39,12 @@ function resolveDeviceLanguage(deviceTags: string[]): {
   };
 }
 
+/** Returns CLDR's first weekday, which CLDR numbers from Monday (1) to Sunday (7). */
+function getWeekStart(language: Language, region: string | undefined): Day {
+  const {firstDay} = new Intl.Locale(language, {region}).getWeekInfo();
+  return (firstDay % daysInWeek) as Day;
+}
+
 export function resolveLocale(
   deviceTags: string[],
   settings: Pick<Settings, 'locale' | 'unitSystem'>,
@@ -60,6 +67,6 @@ export function resolveLocale(
     language,
     unitSystem:
       settings.unitSystem === 'auto' ? localeUnitSystem : settings.unitSystem,
-    weekStartsOn: conventions.dateLocale.options?.weekStartsOn ?? 1,
+    weekStartsOn: getWeekStart(language, region),
   };
 }

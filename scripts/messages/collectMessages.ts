@@ -2,7 +2,7 @@ import {readdirSync} from 'node:fs';
 import path from 'node:path';
 import type {Message} from '../../helpers/locale/defineScopedMessages';
 
-const SOURCE_DIRECTORIES = ['components', 'helpers', 'views'];
+export const SOURCE_DIRECTORIES = ['components', 'helpers', 'views'];
 
 function findMessageFiles(): string[] {
   return SOURCE_DIRECTORIES.flatMap(directory =>
