@@ -8,6 +8,8 @@ const LINE_HEIGHT = 17;
 /** Labels have fixed positions, so larger text would collide. */
 const MAX_FONT_SCALE = 1.3;
 const BOX_WIDTH = 160;
+/** A chart's width, as a multiple of a label's height, from which all its labels fit. */
+const MIN_WIDTH_RATIO = 13;
 
 const ANCHORS = {
   start: {offset: 0, alignItems: 'flex-start'},
@@ -30,6 +32,10 @@ export function useLabelHeight(): number {
   return Math.ceil(
     LINE_HEIGHT * Math.min(useTheme().fontScale, MAX_FONT_SCALE),
   );
+}
+
+export function isChartNarrow(width: number, labelHeight: number): boolean {
+  return width < labelHeight * MIN_WIDTH_RATIO;
 }
 
 export function ChartLabel({

@@ -7,7 +7,7 @@ import {useTheme} from '../../helpers/theme/useTheme';
 import {HISTOGRAM_BIN_WIDTH_S} from '../../monitor/driveAggregator';
 import type {Drive} from '../../store/drives';
 import {ChartFrame} from './ChartFrame';
-import {ChartLabel, useLabelHeight} from './ChartLabel';
+import {ChartLabel, isChartNarrow, useLabelHeight} from './ChartLabel';
 import {HistogramBars, MARKER_ROW_HEIGHT} from './HistogramBars';
 import {BAR_SPACING, computeGapX} from './histogramLayout';
 import {messages} from './messages';
@@ -17,6 +17,7 @@ const COMPACT_BAR_HEIGHT = 64;
 const BAR_HEIGHT = 124;
 const LABEL_MARGIN = 6;
 const TICKS_S = [0, 1, 2, 3];
+const SPARSE_TICKS_S = [0, 2];
 const LAST_BIN_START_S = 4;
 
 interface HistogramProps {
@@ -78,7 +79,8 @@ export function Histogram({drive}: HistogramProps): ReactNode {
 
   function renderChart(width: number): ReactNode {
     const thresholdX = computeGapX(thresholdS, width) - BAR_SPACING / 2;
-    const isLabelBefore = thresholdS >= LAST_BIN_START_S / 2;
+    const isLabelBefore = thresholdX > width / 2;
+    const ticksS = isChartNarrow(width, labelHeight) ? SPARSE_TICKS_S : TICKS_S;
     return (
       <>
         <View style={{marginTop: barsTop}}>
@@ -105,7 +107,7 @@ export function Histogram({drive}: HistogramProps): ReactNode {
           top={0}
           anchor={isLabelBefore ? 'end' : 'start'}
         />
-        {TICKS_S.map(gapS => (
+        {ticksS.map(gapS => (
           <ChartLabel
             key={gapS}
             text={formatGap(gapS, 0).value}

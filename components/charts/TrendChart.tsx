@@ -5,7 +5,7 @@ import {useFormatters} from '../../helpers/locale/useFormatters';
 import type {TrendPeriod, TrendPoint} from '../../store/trends';
 import {Text} from '../Text';
 import {ChartFrame} from './ChartFrame';
-import {ChartLabel, useLabelHeight} from './ChartLabel';
+import {ChartLabel, isChartNarrow, useLabelHeight} from './ChartLabel';
 import {messages} from './messages';
 import {
   computePointSpacing,
@@ -15,10 +15,9 @@ import {
 } from './TrendPlot';
 
 const DATE_MARGIN = 8;
-/** The width of the rules' labels, as a multiple of a label's height. */
-const AXIS_WIDTH_RATIO = 1.7;
-/** The plot width, as a multiple of a label's height, from which a third date fits. */
-const MIDDLE_DATE_WIDTH_RATIO = 13;
+/** The width of the rules' labels, in label heights: a base, plus a share per character of the unit. */
+const AXIS_BASE_RATIO = 1.4;
+const AXIS_CHARACTER_RATIO = 0.35;
 
 interface TrendChartProps {
   /** At least two, oldest first. */
@@ -54,7 +53,7 @@ export function TrendChart({
   thresholdS,
 }: TrendChartProps): ReactNode {
   const {formatMessage} = useIntl();
-  const {formatDayMonth, formatMonth} = useFormatters();
+  const {formatDayMonth, formatGap, formatMonth} = useFormatters();
   const summary = useTrendSummary(points, period);
   const labelHeight = useLabelHeight();
   const datesTop = PLOT_HEIGHT + DATE_MARGIN;
@@ -71,7 +70,10 @@ export function TrendChart({
   }
 
   function renderChart(frameWidth: number): ReactNode {
-    const axisWidth = labelHeight * AXIS_WIDTH_RATIO;
+    const axisWidth =
+      labelHeight *
+      (AXIS_BASE_RATIO +
+        AXIS_CHARACTER_RATIO * formatGap(thresholdS).unit.length);
     const width = frameWidth - axisWidth;
     const middleIndex = Math.floor((points.length - 1) / 2);
     const middleX =
@@ -85,7 +87,7 @@ export function TrendChart({
       <View style={{marginLeft: axisWidth, marginTop: labelHeight}}>
         <TrendPlot points={points} thresholdS={thresholdS} width={width} />
         <ChartLabel {...getDateProps(0)} x={0} anchor="start" />
-        {width >= labelHeight * MIDDLE_DATE_WIDTH_RATIO && (
+        {!isChartNarrow(width, labelHeight) && (
           <ChartLabel
             {...getDateProps(middleIndex)}
             x={middleX}

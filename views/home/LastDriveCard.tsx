@@ -54,7 +54,7 @@ export function LastDriveCard({
         <MedianGap medianGapS={drive.medianGapS} />
         {drive.measuredS > 0 && (
           <>
-            <Text fontSize={15} color="textMuted" style={styles.caption}>
+            <Text fontSize={15} color="textMuted">
               {formatMessage(messages.medianGapOver, {duration})}
             </Text>
             {hasHistogram && (
@@ -73,6 +73,5 @@ const styles = StyleSheet.create({
   card: {padding: SCREEN_MARGIN},
   header: {flexDirection: 'row', alignItems: 'center', gap: 8, marginBottom: 6},
   title: {flex: 1},
-  caption: {marginTop: -6},
-  histogram: {marginTop: 16},
+  histogram: {marginTop: 12},
 });
