@@ -183,7 +183,7 @@ describe('hood and lane step', () => {
     'moves the hood line on a screen reader %s',
     async (actionName, expectedHoodLineY) => {
       const services = await startGuidesStep();
-      const handle = getVisibleScreen().getByRole('slider', {
+      const handle = getVisibleScreen().getByRole('adjustable', {
         name: HOOD_HANDLE,
       });
       fireEvent(handle, 'accessibilityAction', {nativeEvent: {actionName}});

@@ -43,7 +43,7 @@ describe('following gap', () => {
     ['decrement', '1.9 seconds'],
   ])('follows a screen reader’s %s action', async (actionName, text) => {
     await openSettings();
-    const slider = getControl('Following gap', 'slider');
+    const slider = getControl('Following gap', 'adjustable');
     fireEvent(slider, 'accessibilityAction', {nativeEvent: {actionName}});
     expect(slider).toHaveAccessibilityValue({text});
   });

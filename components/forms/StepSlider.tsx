@@ -54,7 +54,8 @@ export function StepSlider({
       />
       <View
         accessible
-        role="slider"
+        // iOS derives no adjustable trait from role="slider".
+        accessibilityRole="adjustable"
         aria-label={label}
         aria-valuetext={valueText}
         accessibilityActions={STEPPER_ACTIONS}

@@ -58,7 +58,8 @@ export function GuideHandle({
     <GestureDetector gesture={pan}>
       <View
         accessible
-        role="slider"
+        // iOS derives no adjustable trait from role="slider".
+        accessibilityRole="adjustable"
         aria-label={label}
         aria-valuetext={valueText}
         accessibilityActions={[{name: 'increment'}, {name: 'decrement'}]}
