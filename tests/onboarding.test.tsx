@@ -94,6 +94,15 @@ describe('permissions', () => {
     expectText('Set up your vehicle');
   });
 
+  it('skips vehicle setup when a vehicle is already stored', async () => {
+    await launchApp({
+      seed: createDriverSeed({settings: {disclaimerAccepted: false}}),
+    });
+    await press('Accept');
+    await press('Continue');
+    expectText('Blue Golf');
+  });
+
   it('says that approximate location gives no speed', async () => {
     await openPermissions({location: 'approximate'});
     expectText(/^Speed needs precise location/);

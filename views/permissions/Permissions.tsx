@@ -9,6 +9,8 @@ import {usePermissionStatus} from '../../helpers/usePermissionStatus';
 import {useNavigator, useServices} from '../../services/context';
 import type {ScreenProps} from '../../services/navigator';
 import type {PermissionStatus} from '../../services/permissions';
+import {useAppSelector} from '../../store/hooks';
+import {selectActiveVehicle} from '../../store/vehicles';
 import {messages} from './messages';
 import {PermissionCard} from './PermissionCard';
 
@@ -30,6 +32,8 @@ export function Permissions({purpose}: ScreenProps['Permissions']): ReactNode {
   const navigator = useNavigator();
   const {permissions} = useServices();
   const {status, refreshStatus} = usePermissionStatus();
+  // Onboarding runs again when unreadable settings were reset, and vehicles outlive that.
+  const hasVehicle = useAppSelector(selectActiveVehicle) !== undefined;
   if (status === null) {
     return <Screen>{null}</Screen>;
   }
@@ -43,10 +47,12 @@ export function Permissions({purpose}: ScreenProps['Permissions']): ReactNode {
       : [messages.title, messages.subtitle];
 
   function exitScreen(): void {
-    if (isOnboarding) {
-      navigator.setRoot({name: 'VehicleForm', props: {mode: 'onboarding'}});
-    } else {
+    if (!isOnboarding) {
       navigator.close();
+    } else if (hasVehicle) {
+      navigator.setRoot({name: 'Home'});
+    } else {
+      navigator.setRoot({name: 'VehicleForm', props: {mode: 'onboarding'}});
     }
   }
 

@@ -7,6 +7,8 @@ import {Text} from '../../components/Text';
 import {useTheme} from '../../helpers/theme/useTheme';
 import {messages} from './messages';
 
+const PLAN_LIST_HEIGHT = 254;
+
 /** Takes the place of the plans while they load or the store is unreachable. */
 export function PricesPlaceholder({
   isLoading,
@@ -38,7 +40,7 @@ export function PricesPlaceholder({
 
 const styles = StyleSheet.create({
   card: {
-    flexGrow: 1,
+    minHeight: PLAN_LIST_HEIGHT,
     alignItems: 'center',
     justifyContent: 'center',
     gap: 8,
