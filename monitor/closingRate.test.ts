@@ -136,6 +136,12 @@ describe('a stopped car at 8 m/s', () => {
     expect(findAlertDistance({yawRateDegPerS: 3})).toBeCloseTo(17.2, 0);
   });
 
+  it('does not alert at the edge of the lane without a speed', () => {
+    expect(
+      findAlertDistance({hasSpeedFix: false}, {lateralOffsetM: 1.35}),
+    ).toBeUndefined();
+  });
+
   it('does not alert at the edge of the lane', () => {
     expect(findAlertDistance({}, {lateralOffsetM: 1.35})).toBeUndefined();
   });

@@ -12,7 +12,7 @@ const MIN_CAMERA_HEIGHT_M = 0.7;
 const MAX_CAMERA_HEIGHT_M = 3;
 /** Relative standard deviations of the height, before and after learning. */
 const UNLEARNED_HEIGHT_SIGMA = 0.25;
-const LEARNED_HEIGHT_SIGMA = 0.04;
+const LEARNED_HEIGHT_SIGMA = 0.06;
 /** Vehicles at a single range cannot tell height from pitch, so the calibrated pitch then decides. */
 const CALIBRATED_PITCH_SIGMA_RAD = toRadians(0.15);
 /** Beyond this range a vehicle's bottom edge says little about the height. */

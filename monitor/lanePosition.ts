@@ -1,3 +1,4 @@
+import {ASSUMED_SPEED_MPS} from './gapEstimate';
 import {clamp, interpolate, toRadians} from './math';
 import {getClosingRate, getRange, getScale} from './track';
 import type {Track} from './track';
@@ -12,7 +13,7 @@ const MIN_MOVING_SPEED_MPS = 3;
 const HEADING_WEIGHT = 2 / 3;
 
 export interface OwnPath {
-  speedMps: number;
+  speedMps: number | null;
   /** Positive to the left. */
   yawRateDegPerS: number;
 }
@@ -27,7 +28,7 @@ export interface LanePosition {
   steeringErrorM: number;
   /** How far the lane turns on the way to the vehicle. */
   turnRad: number;
-  /** False for a vehicle that stands, crosses or comes closer, and while its speed is uncertain. */
+  /** False for a vehicle that stands, crosses or comes closer, and while its speed or the own is uncertain. */
   isDrivingAway: boolean;
 }
 
@@ -39,11 +40,13 @@ export function computeLanePosition(track: Track, path: OwnPath): LanePosition {
   const rangeM = getRange(track);
   const scale = getScale(track);
   const closingRate = getClosingRate(track);
-  const forwardMps = path.speedMps - closingRate.value;
+  const speedMps = path.speedMps ?? ASSUMED_SPEED_MPS;
+  const forwardMps = speedMps - closingRate.value;
   const isDrivingAway =
+    path.speedMps !== null &&
     forwardMps - 2 * Math.sqrt(closingRate.variance) > MIN_MOVING_SPEED_MPS;
 
-  const travelTimeS = rangeM / Math.max(path.speedMps, MIN_CURVATURE_SPEED_MPS);
+  const travelTimeS = rangeM / Math.max(speedMps, MIN_CURVATURE_SPEED_MPS);
   const ownTurnRad = -toRadians(path.yawRateDegPerS) * travelTimeS;
   const headingRad = Math.atan2(track.lateral.velocityMps * scale, forwardMps);
   const turnRad = isDrivingAway

@@ -50,8 +50,8 @@ function isAccelerating(motion: OwnMotion, speed: OwnSpeed | null): boolean {
   );
 }
 
-/** A standing car sees one slope for a long time, which would pass for the mount's. */
-function isStanding(speed: OwnSpeed | null): boolean {
+/** A slow car stays on one slope for a long time, which would pass for the mount's tilt. */
+function isSlow(speed: OwnSpeed | null): boolean {
   return speed !== null && speed.speedMps < MIN_GAP_SPEED_MPS;
 }
 
@@ -104,7 +104,7 @@ export function createMountEstimator(calibrated: Attitude): MountEstimator {
         applyKnock(knock);
       } else if (tiltedS >= MIN_TILT_DURATION_S) {
         resetAttitude(motion);
-      } else if (isSteady && !isStanding(speed)) {
+      } else if (isSteady && !isSlow(speed)) {
         rollDeg = interpolate(
           rollDeg,
           motion.rollDeg,
@@ -113,11 +113,7 @@ export function createMountEstimator(calibrated: Attitude): MountEstimator {
       }
     },
     updateContacts(contacts, cameraHeightM, speed, elapsedS) {
-      horizon.update(
-        isStanding(speed) ? [] : contacts,
-        cameraHeightM,
-        elapsedS,
-      );
+      horizon.update(isSlow(speed) ? [] : contacts, cameraHeightM, elapsedS);
     },
     getAttitude,
     getPitchVariance: () => horizon.getPitch().variance,

@@ -1,6 +1,5 @@
 import type {FrameObservation} from '../vision/types';
 import {createRoadView} from './cameraGeometry';
-import {ASSUMED_SPEED_MPS} from './gapEstimate';
 import {findGroundContacts} from './groundContact';
 import {createHeightLearner} from './heightLearner';
 import {computeLanePosition} from './lanePosition';
@@ -107,19 +106,13 @@ export function createRoadEstimator(
     timestampMs: number,
     {speed, motion}: FrameContext,
   ): RoadEstimate {
-    const path = {
-      speedMps: speed?.speedMps ?? ASSUMED_SPEED_MPS,
-      yawRateDegPerS: motion?.meanYawRateDegPerS ?? 0,
-    };
+    const speedMps = speed?.speedMps ?? null;
+    const path = {speedMps, yawRateDegPerS: motion?.meanYawRateDegPerS ?? 0};
     const candidates = tracks.map(track => ({
       track,
       position: computeLanePosition(track, path),
     }));
-    const lead = leadSelector.selectLead(
-      candidates,
-      speed?.speedMps ?? null,
-      timestampMs,
-    );
+    const lead = leadSelector.selectLead(candidates, speedMps, timestampMs);
     return {
       vehicles: candidates.map(({track, position}) => ({
         trackId: track.id,
@@ -133,7 +126,7 @@ export function createRoadEstimator(
         lead &&
         measureLead(lead, {
           bumperOffsetM,
-          speedMps: speed?.speedMps ?? null,
+          speedMps,
           isHeightLearned: heightLearner.getProgress().isComplete,
         }),
     };

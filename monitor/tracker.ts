@@ -57,6 +57,7 @@ function canStartTrack({box, score}: Detection, view: RoadView): boolean {
 
 function isCurrent(track: Track, timestampMs: number): boolean {
   return (
+    timestampMs >= track.lastSeenMs &&
     timestampMs - track.lastSeenMs <= MAX_UNSEEN_MS &&
     timestampMs - track.lastDetectedMs <= MAX_UNDETECTED_MS
   );
@@ -84,10 +85,7 @@ export function createTracker(): Tracker {
 
   return {
     update({timestampMs, detections, leadAlignment}, view, step) {
-      tracks = tracks.filter(
-        track =>
-          timestampMs >= track.lastSeenMs && isCurrent(track, timestampMs),
-      );
+      tracks = tracks.filter(track => isCurrent(track, timestampMs));
       for (const track of tracks) {
         predictTrack(track, view, step);
         if (

@@ -19,8 +19,8 @@ interface SizePrior {
 const CAR: SizePrior = {
   widthM: 1.72,
   heightM: 1.5,
-  widthSigma: 0.08,
-  heightSigma: 0.08,
+  widthSigma: 0.07,
+  heightSigma: 0.07,
 };
 const VAN: SizePrior = {
   widthM: 1.95,
