@@ -4,6 +4,7 @@ import {Button} from '../../components/Button';
 import {messages as commonMessages} from '../../components/messages';
 import {Screen} from '../../components/Screen';
 import {ScreenHeading} from '../../components/ScreenHeading';
+import {useIsShortScreen} from '../../components/useIsShortScreen';
 import type {Message} from '../../helpers/locale/defineScopedMessages';
 import {usePermissionStatus} from '../../helpers/usePermissionStatus';
 import {useNavigator, useServices} from '../../services/context';
@@ -32,6 +33,8 @@ export function Permissions({purpose}: ScreenProps['Permissions']): ReactNode {
   const navigator = useNavigator();
   const {permissions} = useServices();
   const {status, refreshStatus} = usePermissionStatus();
+  // On a short screen, a pinned footer would cover the second card's button.
+  const isShortScreen = useIsShortScreen();
   // Onboarding runs again when unreadable settings were reset, and vehicles outlive that.
   const hasVehicle = useAppSelector(selectActiveVehicle) !== undefined;
   if (status === null) {
@@ -58,6 +61,7 @@ export function Permissions({purpose}: ScreenProps['Permissions']): ReactNode {
 
   return (
     <Screen
+      layout={isShortScreen ? 'form' : 'scroll'}
       footer={
         <Button
           variant={hasBoth ? 'primary' : 'secondary'}

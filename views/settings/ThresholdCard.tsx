@@ -6,6 +6,7 @@ import {Figure} from '../../components/Figure';
 import {StepSlider} from '../../components/forms/StepSlider';
 import {Text} from '../../components/Text';
 import {useFormatters} from '../../helpers/locale/useFormatters';
+import {useTheme} from '../../helpers/theme/useTheme';
 import {SHORT_GAP_RATIO} from '../../monitor/gapZone';
 import {
   MAX_THRESHOLD_S,
@@ -18,6 +19,7 @@ import {useSettings} from './useSettings';
 export function ThresholdCard(): ReactNode {
   const {formatMessage} = useIntl();
   const {formatGap} = useFormatters();
+  const {isLargeText} = useTheme();
   const [{thresholdS, cbPalette}, changeSettings] = useSettings();
   const label = formatMessage(messages.threshold);
   const threshold = formatGap(thresholdS);
@@ -30,8 +32,8 @@ export function ThresholdCard(): ReactNode {
   );
   return (
     <Card style={styles.card}>
-      <View accessible style={styles.header}>
-        <View style={styles.labels}>
+      <View accessible style={!isLargeText && styles.header}>
+        <View style={!isLargeText && styles.labels}>
           <Text variant="bodyStrong">{label}</Text>
           <Text variant="caption" color="textMuted">
             {detail}
