@@ -13,7 +13,7 @@ const NORMAL = {isHot: false, batteryLevel: 0.8};
 
 /** Between them, these show every banner and issue, and the longest status chips. */
 const MOMENTS: [SceneName, durationMs: number, Partial<DeviceStatus>][] = [
-  ['safe', 0, LOW_BATTERY],
+  ['clearRoad', 0, LOW_BATTERY],
   ['safe', 3200, HOT],
   ['approaches', 4200, LOW_BATTERY],
   ['uncertainLead', 1000, NORMAL],

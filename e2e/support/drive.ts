@@ -18,6 +18,9 @@ export interface DrivePreview {
 }
 
 const PAUSE_DELAY_MS = 3_600_000;
+/** Enough to draw a change while the scene stays at the same moment. */
+const ANIMATION_FRAME_MS = 16;
+const GESTURE_MS = 300;
 
 /** Opens the preview with its clock paused. */
 export async function openDrivePreview(
@@ -49,19 +52,19 @@ export async function openDrivePreview(
           payload,
         });
       }, changes);
-      await page.clock.runFor(300);
+      await page.clock.runFor(ANIMATION_FRAME_MS);
     },
     async updateStatus(changes) {
       await page.evaluate(
         status => window.preview.services.device.updateStatus(status),
         changes,
       );
-      await page.clock.runFor(300);
+      await page.clock.runFor(ANIMATION_FRAME_MS);
     },
     async toggleView() {
       const box = (await screen.boundingBox())!;
       await page.mouse.click(box.x + box.width / 2, box.y + box.height / 2);
-      await page.clock.runFor(300);
+      await page.clock.runFor(GESTURE_MS);
     },
   };
 }
