@@ -42,3 +42,22 @@ it("opens the app's page in the system's Settings", async () => {
   await permissions.openSettings();
   expect(Linking.openSettings).toHaveBeenCalled();
 });
+
+it('reports an unreadable location permission as requestable', async () => {
+  nativeCameraFactory.cameraPermissionStatus = 'authorized';
+  nativeLocation.getForegroundPermissionsAsync.mockRejectedValueOnce(
+    new Error('Simulated failure'),
+  );
+  expect(await permissions.getStatus()).toEqual({
+    camera: 'granted',
+    location: 'requestable',
+  });
+});
+
+it.each([
+  ['requestCamera', nativeCameraFactory.requestCameraPermission],
+  ['requestLocation', nativeLocation.requestForegroundPermissionsAsync],
+])('resolves %s when the prompt fails', async (methodName, showPrompt) => {
+  showPrompt.mockRejectedValueOnce(new Error('Simulated failure'));
+  await expect(permissions[methodName]()).resolves.toBeUndefined();
+});

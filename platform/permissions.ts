@@ -29,19 +29,25 @@ export async function getLocationPermission(): Promise<LocationPermission> {
   return isApproximate ? 'approximate' : 'granted';
 }
 
+/** A failed prompt grants nothing, which the next status shows. */
+function ignorePromptError(): void {}
+
 export function createPermissionService(): PermissionService {
   return {
     async getStatus() {
       return {
         camera: CAMERA_PERMISSIONS[VisionCamera.cameraPermissionStatus],
-        location: await getLocationPermission(),
+        // Location is optional, so an unreadable status must not block a drive.
+        location: await getLocationPermission().catch(
+          (): LocationPermission => 'requestable',
+        ),
       };
     },
     async requestCamera() {
-      await VisionCamera.requestCameraPermission();
+      await VisionCamera.requestCameraPermission().catch(ignorePromptError);
     },
     async requestLocation() {
-      await requestForegroundPermissionsAsync();
+      await requestForegroundPermissionsAsync().catch(ignorePromptError);
     },
     openSettings: () => Linking.openSettings(),
   };

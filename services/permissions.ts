@@ -8,6 +8,7 @@ export interface PermissionStatus {
   location: LocationPermission;
 }
 
+/** Reading and requesting never reject. */
 export interface PermissionService {
   getStatus(): Promise<PermissionStatus>;
   /** Shows the system's prompt and resolves once it is answered. */
