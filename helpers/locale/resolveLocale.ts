@@ -26,17 +26,12 @@ function findLanguage(locale: Intl.Locale): Language | undefined {
   return LANGUAGES.find(language => language === locale.language);
 }
 
-/** Returns the first supported language of deviceTags, else English. */
-function resolveDeviceLanguage(deviceTags: string[]): {
-  language: Language;
-  region: string | undefined;
-} {
-  const locales = deviceTags.map(tag => new Intl.Locale(tag));
-  const locale = locales.find(findLanguage) ?? locales[0];
-  return {
-    language: findLanguage(locale) ?? selectEnglish(locale),
-    region: locale.region,
-  };
+/** Returns the first supported language of deviceLocales, else English. */
+function resolveDeviceLanguage(deviceLocales: Intl.Locale[]): Language {
+  return (
+    deviceLocales.map(findLanguage).find(Boolean) ??
+    selectEnglish(deviceLocales[0])
+  );
 }
 
 /** Returns CLDR's first weekday, which CLDR numbers from Monday (1) to Sunday (7). */
@@ -49,19 +44,22 @@ export function resolveLocale(
   deviceTags: string[],
   settings: Pick<Settings, 'locale' | 'unitSystem'>,
 ): AppLocale {
-  const device = resolveDeviceLanguage(deviceTags);
+  const deviceLocales = deviceTags.map(tag => new Intl.Locale(tag));
+  const deviceLanguage = resolveDeviceLanguage(deviceLocales);
   const override = LANGUAGES.find(language => language === settings.locale);
-  const language = override ?? device.language;
+  const language = override ?? deviceLanguage;
   const overrideRegion = override && new Intl.Locale(override).region;
 
-  const region = overrideRegion ?? device.region;
+  // A later tag names a fallback language, not where the driver is.
+  const region = overrideRegion ?? deviceLocales[0].region;
   const conventions = {
     ...LANGUAGE_CONVENTIONS[language],
     ...REGIONAL_CONVENTIONS[`${new Intl.Locale(language).language}-${region}`],
   };
 
-  const unitLanguage = overrideRegion ? language : device.language;
-  const localeUnitSystem = unitLanguage === 'en-US' ? 'imperial' : 'metric';
+  const unitLanguage = overrideRegion ? language : deviceLanguage;
+  const isUsEnglish = unitLanguage === 'en-US' && (region ?? 'US') === 'US';
+  const localeUnitSystem = isUsEnglish ? 'imperial' : 'metric';
   return {
     ...conventions,
     language,
