@@ -4,10 +4,9 @@ module.exports = {
   // Read by `npx react-native-asset`.
   assets: [
     './assets/fonts/Inter-Regular.ttf',
-    './assets/fonts/Inter-Medium.ttf',
     './assets/fonts/Inter-SemiBold.ttf',
     './assets/fonts/Inter-Bold.ttf',
-    './node_modules/@ant-design/icons-react-native/fonts',
+    './node_modules/@ant-design/icons-react-native/fonts/antoutline.ttf',
   ],
   // react-native-asset cannot put a .wav in res/raw, so on Android the copyTones Gradle task does.
   iosAssets: [

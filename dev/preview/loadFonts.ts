@@ -2,11 +2,9 @@ import {Asset} from 'expo-asset';
 
 const FONT_MODULES = {
   'Inter-Regular': require('../../assets/fonts/Inter-Regular.ttf'),
-  'Inter-Medium': require('../../assets/fonts/Inter-Medium.ttf'),
   'Inter-SemiBold': require('../../assets/fonts/Inter-SemiBold.ttf'),
   'Inter-Bold': require('../../assets/fonts/Inter-Bold.ttf'),
   antoutline: require('@ant-design/icons-react-native/fonts/antoutline.ttf'),
-  antfill: require('@ant-design/icons-react-native/fonts/antfill.ttf'),
 };
 
 /** Loads the fonts that the native projects link. */
@@ -14,7 +12,9 @@ export async function loadFonts(): Promise<void> {
   await Promise.all(
     Object.entries(FONT_MODULES).map(async ([family, fontModule]) => {
       const source = `url("${Asset.fromModule(fontModule).uri}")`;
-      document.fonts.add(await new FontFace(family, source).load());
+      // A face that covers every weight is never emboldened by the browser.
+      const face = new FontFace(family, source, {weight: '100 900'});
+      document.fonts.add(await face.load());
     }),
   );
 }

@@ -1,7 +1,6 @@
 /** Weight is selected by family, because Android matches a font by its file name. */
 export const FONT_FAMILIES = {
   regular: 'Inter-Regular',
-  medium: 'Inter-Medium',
   semibold: 'Inter-SemiBold',
   bold: 'Inter-Bold',
 };

@@ -1,5 +1,7 @@
 import {existsSync, readdirSync, readFileSync} from 'node:fs';
+import {basename} from 'node:path';
 import {XMLParser} from 'fast-xml-parser';
+import reactNativeConfig from '../../react-native.config';
 import {readText} from './files';
 
 const MAIN = 'android/app/src/main';
@@ -139,19 +141,9 @@ describe('resources', () => {
     expect(undefinedNames).toEqual([]);
   });
 
-  it.each([
-    'assets/fonts',
-    'node_modules/@ant-design/icons-react-native/fonts',
-  ])('holds a current copy of each font in %s', directory => {
-    const staleNames = readdirSync(directory)
-      .filter(name => name.endsWith('.ttf'))
-      .filter(
-        name =>
-          !readFileSync(`${directory}/${name}`).equals(
-            readFileSync(`${MAIN}/assets/fonts/${name}`),
-          ),
-      );
-    expect(staleNames).toEqual([]);
+  it.each(reactNativeConfig.assets)('holds a current copy of %s', fontPath => {
+    const copy = readFileSync(`${MAIN}/assets/fonts/${basename(fontPath)}`);
+    expect(copy.equals(readFileSync(fontPath))).toBe(true);
   });
 });
 
