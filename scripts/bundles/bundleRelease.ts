@@ -1,6 +1,6 @@
-import {execFileSync} from 'node:child_process';
-import {mkdirSync, readFileSync} from 'node:fs';
+import {readFileSync} from 'node:fs';
 import path from 'node:path';
+import {exportBundle} from './exportBundle';
 
 export const PLATFORMS = ['ios', 'android'] as const;
 
@@ -12,29 +12,23 @@ export interface ReleaseBundle {
   sources: string[];
 }
 
-/** Bundles index.js into build/PLATFORM, as the native release build does. */
-export function bundleRelease(platform: BundlePlatform): ReleaseBundle {
-  const outputDirectory = path.resolve('build', platform);
+/** Bundles index.js into a subdirectory of parentDirectory, as the native release build does. */
+export function bundleRelease(
+  platform: BundlePlatform,
+  parentDirectory: string,
+): ReleaseBundle {
+  const outputDirectory = path.resolve(parentDirectory, platform);
   const bundlePath = path.join(outputDirectory, 'index.bundle');
   const sourceMapPath = `${bundlePath}.map`;
-  mkdirSync(outputDirectory, {recursive: true});
-  execFileSync(
-    process.execPath,
-    [
-      require.resolve('expo/bin/cli'),
-      'export:embed',
-      ...['--platform', platform],
-      ...['--entry-file', 'index.js'],
-      ...['--dev', 'false'],
-      ...['--bundle-output', bundlePath],
-      ...['--sourcemap-output', sourceMapPath],
-      ...['--assets-dest', outputDirectory],
+  exportBundle({
+    platform,
+    entryPath: 'index.js',
+    bundlePath,
+    extraArguments: [
+      `--sourcemap-output=${sourceMapPath}`,
+      `--assets-dest=${outputDirectory}`,
     ],
-    {
-      stdio: 'inherit',
-      env: {...process.env, EXPO_NO_TELEMETRY: '1', EXPO_OFFLINE: '1'},
-    },
-  );
+  });
   const sourceMap: {sources: string[]} = JSON.parse(
     readFileSync(sourceMapPath, 'utf8'),
   );

@@ -40,7 +40,7 @@ function formatFileSize(filePath: string): string {
 }
 
 for (const platform of PLATFORMS) {
-  const {bundlePath, sources} = bundleRelease(platform);
+  const {bundlePath, sources} = bundleRelease(platform, 'build/release');
   checkSources(sources);
   const bytecodePath = compileBytecode(bundlePath);
   console.log(

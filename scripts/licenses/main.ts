@@ -7,7 +7,9 @@ import {findBundledPackages, findLinkedPackages} from './packageDirectories';
 const JSON_PATH = 'views/legal-document/licenses.json';
 const MARKDOWN_PATH = 'THIRD-PARTY-NOTICES.md';
 
-const sources = PLATFORMS.flatMap(platform => bundleRelease(platform).sources);
+const sources = PLATFORMS.flatMap(
+  platform => bundleRelease(platform, 'build/licenses').sources,
+);
 const directories = [...findBundledPackages(sources), ...findLinkedPackages()];
 // Several installed versions of a package share one notice.
 const noticesByName = new Map(
