@@ -1,5 +1,6 @@
 import type {ReactNode} from 'react';
 import {View} from 'react-native';
+import {useReducedMotion} from 'react-native-reanimated';
 import Switch from 'react-native-ui-lib/switch';
 import {createStyleHook, useTheme} from '../../helpers/theme/useTheme';
 import {Row} from '../Row';
@@ -16,6 +17,8 @@ interface SwitchRowProps {
 export function SwitchRow({title, isOn, onChange}: SwitchRowProps): ReactNode {
   const {colors} = useTheme();
   const styles = useStyles();
+  // Switch always slides its thumb, but a new one starts at its value.
+  const switchKey = useReducedMotion() ? String(isOn) : 'animated';
   return (
     <Row
       role="switch"
@@ -25,6 +28,7 @@ export function SwitchRow({title, isOn, onChange}: SwitchRowProps): ReactNode {
       accessory={
         <View aria-hidden style={styles.frame}>
           <Switch
+            key={switchKey}
             {...SWITCH_SIZES}
             focusable={false}
             value={isOn}
