@@ -5,9 +5,9 @@ import {Slider} from 'react-native-ui-lib/incubator';
 import {MIN_TOUCH_SIZE} from '../../helpers/theme/metrics';
 import {useTheme} from '../../helpers/theme/useTheme';
 import {IconButton} from '../IconButton';
+import {createStepperProps} from './stepperProps';
 
 const THUMB_SIZE = 26;
-const STEPPER_ACTIONS = [{name: 'increment'}, {name: 'decrement'}];
 
 interface StepSliderProps {
   label: string;
@@ -53,15 +53,9 @@ export function StepSlider({
         onPress={() => changeBy(-step)}
       />
       <View
-        accessible
-        // iOS derives no adjustable trait from role="slider".
-        accessibilityRole="adjustable"
-        aria-label={label}
-        aria-valuetext={valueText}
-        accessibilityActions={STEPPER_ACTIONS}
-        onAccessibilityAction={({nativeEvent}) =>
-          changeBy(nativeEvent.actionName === 'increment' ? step : -step)
-        }
+        {...createStepperProps(label, valueText, direction =>
+          changeBy(direction * step),
+        )}
         style={styles.slider}>
         <Slider
           accessible={false}

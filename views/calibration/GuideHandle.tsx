@@ -2,6 +2,7 @@ import {useRef, useState} from 'react';
 import type {ReactNode} from 'react';
 import {View} from 'react-native';
 import {Gesture, GestureDetector} from 'react-native-gesture-handler';
+import {createStepperProps} from '../../components/forms/stepperProps';
 import {Icon} from '../../components/Icon';
 import {createStyleHook} from '../../helpers/theme/useTheme';
 import {useCalibrationLayout} from './useCalibrationLayout';
@@ -26,7 +27,7 @@ interface GuideHandleProps {
   onMove(position: number): void;
 }
 
-/** A knob that moves along one axis, by dragging or by a screen reader's stepper actions. */
+/** Moves a guide along one axis, by dragging or by a screen reader's stepper actions. */
 export function GuideHandle({
   axis,
   center,
@@ -37,7 +38,7 @@ export function GuideHandle({
   const styles = useStyles();
   const {icons, translation, incrementSign} = AXES[axis];
   const {height, verticalMargin} = useCalibrationLayout();
-  // The knob stays above the home bar while its line goes on to the edge.
+  // The handle stays above the home bar while its line goes on to the edge.
   const top = Math.min(
     center.y - HANDLE_RADIUS,
     height - verticalMargin - 2 * HANDLE_RADIUS,
@@ -57,19 +58,9 @@ export function GuideHandle({
   return (
     <GestureDetector gesture={pan}>
       <View
-        accessible
-        // iOS derives no adjustable trait from role="slider".
-        accessibilityRole="adjustable"
-        aria-label={label}
-        aria-valuetext={valueText}
-        accessibilityActions={[{name: 'increment'}, {name: 'decrement'}]}
-        onAccessibilityAction={({nativeEvent}) => {
-          const sign =
-            nativeEvent.actionName === 'increment'
-              ? incrementSign
-              : -incrementSign;
-          onMove(center[axis] + sign * STEP_DISTANCE);
-        }}
+        {...createStepperProps(label, valueText, direction =>
+          onMove(center[axis] + direction * incrementSign * STEP_DISTANCE),
+        )}
         style={[
           styles.handle,
           axis === 'x' && styles.horizontal,

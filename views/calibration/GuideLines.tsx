@@ -1,5 +1,4 @@
 import type {ReactNode} from 'react';
-import {StyleSheet} from 'react-native';
 import Svg, {Path} from 'react-native-svg';
 import {useTheme} from '../../helpers/theme/useTheme';
 import {useCalibrationLayout} from './useCalibrationLayout';
@@ -24,11 +23,7 @@ export function GuideLines({
   const bottomY = hoodY ?? height;
   const halfWidth = CORRIDOR_SLOPE * (bottomY - horizonY);
   return (
-    <Svg
-      aria-hidden
-      width={width}
-      height={height}
-      style={StyleSheet.absoluteFill}>
+    <Svg width={width} height={height}>
       <Path
         d={`M${laneX} ${horizonY}L${laneX + halfWidth} ${bottomY}H${laneX - halfWidth}Z`}
         fill={colors.text}

@@ -16,6 +16,7 @@ import {GuideLines} from './GuideLines';
 import {messages} from './messages';
 import {NoHoodCheckbox} from './NoHoodCheckbox';
 import {StepLayout} from './StepLayout';
+import {TapArea} from './TapArea';
 import {useAnnouncement} from './useAnnouncement';
 import {useCalibrationLayout} from './useCalibrationLayout';
 import type {Attitude} from './useLevelCheck';
@@ -63,13 +64,31 @@ export function GuidesStep({
   const isMirrored = laneCenterX < PANEL_SWAP_LANE_X;
   const hoodHandleInset = layout.sideMargin + HOOD_HANDLE_INSET;
 
+  function moveHoodLine(viewY: number): void {
+    setHoodLineY(geometry.toHoodLineY(viewY));
+  }
+
+  function moveLaneGuide(viewX: number): void {
+    setLaneCenterX(geometry.toLaneCenterX(viewX));
+  }
+
+  function moveNearerGuide(viewX: number, viewY: number): void {
+    if (hasHood && Math.abs(viewY - hoodY) < Math.abs(viewX - laneX)) {
+      moveHoodLine(viewY);
+    } else {
+      moveLaneGuide(viewX);
+    }
+  }
+
   return (
     <>
-      <GuideLines
-        laneX={laneX}
-        horizonY={horizonY}
-        hoodY={hasHood ? hoodY : null}
-      />
+      <TapArea onTap={moveNearerGuide}>
+        <GuideLines
+          laneX={laneX}
+          horizonY={horizonY}
+          hoodY={hasHood ? hoodY : null}
+        />
+      </TapArea>
       <StepLayout
         stepNumber={2}
         title={formatMessage(
@@ -111,7 +130,7 @@ export function GuidesStep({
           valueText={formatMessage(messages.hoodLineValue, {
             percent: formatPercent(1 - hoodY / layout.height),
           })}
-          onMove={viewY => setHoodLineY(geometry.toHoodLineY(viewY))}
+          onMove={moveHoodLine}
         />
       )}
       <GuideHandle
@@ -121,7 +140,7 @@ export function GuidesStep({
         valueText={formatMessage(messages.laneGuideValue, {
           percent: formatPercent(laneX / layout.width),
         })}
-        onMove={viewX => setLaneCenterX(geometry.toLaneCenterX(viewX))}
+        onMove={moveLaneGuide}
       />
     </>
   );

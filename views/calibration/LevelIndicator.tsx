@@ -76,7 +76,7 @@ export function LevelIndicator({
       <Animated.View
         style={[
           styles.horizon,
-          {right: layout.sideMargin, width: layout.stageWidth},
+          {right: layout.sideMargin, width: layout.imageAreaWidth},
           positionStyle,
         ]}>
         <Animated.View style={[styles.lines, rotationStyle]}>

@@ -84,7 +84,7 @@ export function StepLayout({
         </ScrollView>
         {footer && <View style={styles.footer}>{footer}</View>}
       </View>
-      <View style={styles.stage}>
+      <View style={styles.imageArea}>
         {children}
         <IconButton
           icon="close"
@@ -128,7 +128,7 @@ const useStyles = createStyleHook(({colors, outline, isLargeText}) => ({
     borderTopWidth: isLargeText ? 1 : 0,
     borderColor: colors.border,
   },
-  stage: {
+  imageArea: {
     flex: 1,
     alignItems: 'center',
     justifyContent: 'center',

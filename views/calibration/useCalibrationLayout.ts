@@ -16,7 +16,7 @@ export interface CalibrationLayout extends Size {
   verticalMargin: number;
   panelWidth: number;
   /** The width that remains beside the panel. */
-  stageWidth: number;
+  imageAreaWidth: number;
 }
 
 export function useCalibrationLayout(): CalibrationLayout {
@@ -35,6 +35,6 @@ export function useCalibrationLayout(): CalibrationLayout {
     sideMargin,
     verticalMargin,
     panelWidth,
-    stageWidth: width - panelWidth - 2 * sideMargin,
+    imageAreaWidth: width - panelWidth - 2 * sideMargin,
   };
 }
