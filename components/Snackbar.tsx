@@ -1,12 +1,12 @@
-import {useEffect} from 'react';
 import type {ReactNode} from 'react';
-import {AccessibilityInfo, View} from 'react-native';
+import {View} from 'react-native';
 import {CONTROL_RADIUS, MIN_TOUCH_SIZE} from '../helpers/theme/metrics';
 import {createStyleHook} from '../helpers/theme/useTheme';
 import {Icon} from './Icon';
 import type {IconName} from './Icon';
 import {Text} from './Text';
 import {Touchable} from './Touchable';
+import {useNoticeAnnouncement} from './useNoticeAnnouncement';
 
 const MAX_FONT_SCALE = 1.3;
 
@@ -18,9 +18,7 @@ interface SnackbarProps {
 
 export function Snackbar({icon, message, action}: SnackbarProps): ReactNode {
   const styles = useStyles();
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(message);
-  }, [message]);
+  useNoticeAnnouncement(message);
   return (
     <View role="alert" style={styles.bar}>
       <Icon name={icon} size={18} />

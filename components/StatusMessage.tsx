@@ -1,12 +1,12 @@
-import {useEffect} from 'react';
 import type {ReactNode} from 'react';
-import {AccessibilityInfo, View} from 'react-native';
+import {View} from 'react-native';
 import {CONTROL_RADIUS} from '../helpers/theme/metrics';
 import type {ColorName} from '../helpers/theme/theme';
 import {createStyleHook} from '../helpers/theme/useTheme';
 import {Icon} from './Icon';
 import type {IconName} from './Icon';
 import {Text} from './Text';
+import {useNoticeAnnouncement} from './useNoticeAnnouncement';
 
 const ICONS = {
   info: {name: 'info-circle', color: 'text'},
@@ -25,9 +25,7 @@ interface StatusMessageProps {
 /** An inline notice that screen readers announce when it appears or changes. */
 export function StatusMessage({kind, message}: StatusMessageProps): ReactNode {
   const styles = useStyles();
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(message);
-  }, [message]);
+  useNoticeAnnouncement(message);
   return (
     <View accessible role="alert" style={styles.notice}>
       <Icon {...ICONS[kind]} size={20} />

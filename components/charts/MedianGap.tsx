@@ -6,8 +6,6 @@ import {messages} from './messages';
 import {Figure} from '../Figure';
 import {Text} from '../Text';
 
-export const MISSING_VALUE = '—';
-
 /** Returns a function that gives a drive's median gap as a screen reader says it. */
 export function useDescribeMedianGap(): (medianGapS: number | null) => string {
   const {formatMessage} = useIntl();

@@ -3,6 +3,9 @@ import type {Message} from './defineScopedMessages';
 import {messages} from './messages';
 import type {AppLocale} from './resolveLocale';
 
+/** Shown in place of a value that is unknown. */
+export const MISSING_VALUE = '—';
+
 /** A formatted measurement. Each part is computed when it is read. */
 export interface Quantity {
   /** "2.4" */
@@ -71,6 +74,14 @@ const UNITS = {
     },
   },
 };
+
+/** Joins a quantity of several parts, such as hours and minutes. */
+export function joinQuantities<Form extends 'text' | 'spokenText'>(
+  parts: Pick<Quantity, Form>[],
+  form: Form,
+): string {
+  return parts.map(part => part[form]).join(' ');
+}
 
 function roundToUnit(siValue: number, unit: Unit): number {
   return Math.round(siValue / unit.size) * unit.size;

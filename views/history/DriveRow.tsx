@@ -1,14 +1,15 @@
 import type {ReactNode} from 'react';
 import {useIntl} from 'react-intl';
 import {StyleSheet, View} from 'react-native';
-import {
-  MISSING_VALUE,
-  useDescribeMedianGap,
-} from '../../components/charts/MedianGap';
+import {useDescribeMedianGap} from '../../components/charts/MedianGap';
 import {Figure} from '../../components/Figure';
 import {Icon} from '../../components/Icon';
 import {Text} from '../../components/Text';
 import {Touchable} from '../../components/Touchable';
+import {
+  joinQuantities,
+  MISSING_VALUE,
+} from '../../helpers/locale/quantityFormatters';
 import {useFormatters} from '../../helpers/locale/useFormatters';
 import {MIN_TOUCH_SIZE} from '../../helpers/theme/metrics';
 import {useTheme} from '../../helpers/theme/useTheme';
@@ -31,7 +32,7 @@ export function DriveRow({drive}: {drive: Drive}): ReactNode {
   const coverage = formatPercent(computeCoverage(drive));
   const formatDetails = (form: 'text' | 'spokenText') =>
     formatMessage(messages.driveDetails, {
-      duration: durationParts.map(part => part[form]).join(' '),
+      duration: joinQuantities(durationParts, form),
       coverage,
     });
   return (

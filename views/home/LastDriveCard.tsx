@@ -10,9 +10,10 @@ import {
 import {Icon} from '../../components/Icon';
 import {Text} from '../../components/Text';
 import {Touchable} from '../../components/Touchable';
+import {joinQuantities} from '../../helpers/locale/quantityFormatters';
 import {useFormatters} from '../../helpers/locale/useFormatters';
 import {SCREEN_MARGIN} from '../../helpers/theme/metrics';
-import {useForegroundEpochMs} from '../../helpers/useForegroundEpochMs';
+import {useTodayMs} from '../../helpers/useTodayMs';
 import {useNavigator} from '../../services/context';
 import type {Drive} from '../../store/drives';
 import {messages} from './messages';
@@ -30,14 +31,12 @@ export function LastDriveCard({
   const {formatDateTime, formatDuration} = useFormatters();
   const describeMedianGap = useDescribeMedianGap();
   const navigator = useNavigator();
-  // Renders again after the background, where "Today" can become "Yesterday".
-  useForegroundEpochMs();
+  // Renders again when "Today" becomes "Yesterday".
+  useTodayMs();
   const title = formatMessage(messages.lastDrive, {
     date: formatDateTime(drive.startedAt),
   });
-  const duration = formatDuration(drive.durationS)
-    .map(part => part.text)
-    .join(' ');
+  const duration = joinQuantities(formatDuration(drive.durationS), 'text');
   return (
     <Touchable
       aria-label={`${title}, ${describeMedianGap(drive.medianGapS)}`}

@@ -63,9 +63,7 @@ function ActiveVehicleCard({vehicle}: {vehicle: Vehicle}): ReactNode {
   const canSwitch = useAppSelector(selectIsPremium);
   const isLearning = vehicle.learnedDurationS < LEARNING_DURATION_S;
   const driveSide = formatMessage(
-    vehicle.driveSide === 'left'
-      ? commonMessages.leftHandDrive
-      : commonMessages.rightHandDrive,
+    commonMessages[`${vehicle.driveSide}HandDrive`],
   );
   return (
     <CardLink

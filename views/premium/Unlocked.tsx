@@ -1,12 +1,11 @@
-import {useEffect} from 'react';
 import type {ReactNode} from 'react';
 import {useIntl} from 'react-intl';
-import {AccessibilityInfo} from 'react-native';
 import {Button} from '../../components/Button';
 import {Card} from '../../components/Card';
 import {messages as commonMessages} from '../../components/messages';
 import {Screen} from '../../components/Screen';
 import {ScreenHeading} from '../../components/ScreenHeading';
+import {useNoticeAnnouncement} from '../../components/useNoticeAnnouncement';
 import {useNavigator} from '../../services/context';
 import {useAddVehicle} from '../vehicles/useAddVehicle';
 import {Benefits} from './Benefits';
@@ -26,9 +25,7 @@ export function Unlocked({billing, isAddingVehicle}: UnlockedProps): ReactNode {
   const navigator = useNavigator();
   const addVehicle = useAddVehicle();
   const title = formatMessage(messages.unlockedTitle);
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(title);
-  }, [title]);
+  useNoticeAnnouncement(title);
 
   const footer = (
     <>

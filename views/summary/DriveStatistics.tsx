@@ -2,11 +2,14 @@ import type {ReactNode} from 'react';
 import {useIntl} from 'react-intl';
 import {View} from 'react-native';
 import {Card} from '../../components/Card';
-import {MISSING_VALUE} from '../../components/charts/MedianGap';
 import {messages as chartMessages} from '../../components/charts/messages';
 import {Figure} from '../../components/Figure';
 import {Text} from '../../components/Text';
-import type {Quantity} from '../../helpers/locale/quantityFormatters';
+import {
+  joinQuantities,
+  MISSING_VALUE,
+  type Quantity,
+} from '../../helpers/locale/quantityFormatters';
 import {useFormatters} from '../../helpers/locale/useFormatters';
 import {CARD_GAP} from '../../helpers/theme/metrics';
 import {createStyleHook} from '../../helpers/theme/useTheme';
@@ -24,7 +27,7 @@ interface TileProps {
 
 function Tile({label, spokenLabel = label, figures}: TileProps): ReactNode {
   const styles = useStyles();
-  const spokenValue = figures.map(figure => figure.spokenText).join(' ');
+  const spokenValue = joinQuantities(figures, 'spokenText');
   return (
     <Card
       accessible
@@ -48,10 +51,10 @@ function BelowThresholdTile({drive}: {drive: Drive}): ReactNode {
   const formatters = useFormatters();
   const threshold = formatters.formatGap(drive.thresholdS);
   const percent = formatters.formatPercent(computeBelowThresholdRatio(drive));
-  const spokenDuration = formatters
-    .formatDuration(drive.belowThresholdS)
-    .map(part => part.spokenText)
-    .join(' ');
+  const spokenDuration = joinQuantities(
+    formatters.formatDuration(drive.belowThresholdS),
+    'spokenText',
+  );
   // Without measured time, zero would read as a drive that was never too close.
   const figure =
     drive.measuredS > 0

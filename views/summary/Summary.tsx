@@ -4,6 +4,7 @@ import {Button} from '../../components/Button';
 import {messages as commonMessages} from '../../components/messages';
 import {Screen} from '../../components/Screen';
 import {useFormatters} from '../../helpers/locale/useFormatters';
+import {useTodayMs} from '../../helpers/useTodayMs';
 import {useNavigator} from '../../services/context';
 import type {ScreenProps} from '../../services/navigator';
 import {deleteDrive} from '../../store/deletedDrives';
@@ -37,6 +38,8 @@ export function Summary({
   const vehicle = useAppSelector(state =>
     selectVehicle(state, drive.vehicleId),
   );
+  // Renders again when "Today" becomes "Yesterday".
+  useTodayMs();
   const date = formatDateTime(drive.startedAt);
 
   function deleteAndClose(): void {

@@ -3,8 +3,6 @@ import {Text} from '../../../components/Text';
 import type {TextProps} from '../../../components/Text';
 import {useTheme} from '../../../helpers/theme/useTheme';
 
-export const NO_VALUE_TEXT = '—';
-
 export interface ExactTextProps extends TextProps {
   fontSize: number;
 }

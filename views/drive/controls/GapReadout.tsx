@@ -2,12 +2,12 @@ import type {ReactNode} from 'react';
 import {useIntl} from 'react-intl';
 import {StyleSheet, View} from 'react-native';
 import type {Size} from '../../../helpers/frameProjection';
+import {MISSING_VALUE} from '../../../helpers/locale/quantityFormatters';
 import {useFormatters} from '../../../helpers/locale/useFormatters';
 import {useDriveLayout} from '../layout/driveLayout';
 import {messages} from '../messages';
 import {selectGapReading, selectStateColor} from '../session/selectors';
 import {useDriveSelector} from '../sessionContext';
-import {NO_VALUE_TEXT} from './ExactText';
 import {FittedText} from './FittedText';
 import {GapNumber} from './GapNumber';
 
@@ -58,7 +58,7 @@ export function GapReadout({box, alignment}: GapReadoutProps): ReactNode {
       ) : (
         <FittedText
           variant="headline"
-          text={word ?? NO_VALUE_TEXT}
+          text={word ?? MISSING_VALUE}
           box={box}
           fontSize={box.height * WORD_SIZE_RATIO}
           color={color}

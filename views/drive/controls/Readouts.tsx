@@ -2,7 +2,10 @@ import type {ReactNode} from 'react';
 import {useIntl} from 'react-intl';
 import {StyleSheet, View} from 'react-native';
 import type {Message} from '../../../helpers/locale/defineScopedMessages';
-import type {Quantity} from '../../../helpers/locale/quantityFormatters';
+import {
+  MISSING_VALUE,
+  type Quantity,
+} from '../../../helpers/locale/quantityFormatters';
 import {useFormatters} from '../../../helpers/locale/useFormatters';
 import {useTheme} from '../../../helpers/theme/useTheme';
 import {useDriveLayout} from '../layout/driveLayout';
@@ -11,7 +14,7 @@ import {messages} from '../messages';
 import {selectDistanceM, selectSpeedMps} from '../session/selectors';
 import type {DriveSnapshot} from '../session/snapshot';
 import {useDriveSelector} from '../sessionContext';
-import {ExactText, NO_VALUE_TEXT} from './ExactText';
+import {ExactText} from './ExactText';
 
 const MIN_UNIT_FONT_SIZE = 15;
 const UNIT_SIZE_RATIO = 0.38;
@@ -64,7 +67,7 @@ function QuantityReadout({
       aria-label={intl.formatMessage(label, {value: spokenValue})}
       style={[{width}, isMirrored ? styles.left : styles.right]}>
       <ExactText variant="title" isTabular fontSize={fontSize}>
-        {value === null ? NO_VALUE_TEXT : quantity.value}
+        {value === null ? MISSING_VALUE : quantity.value}
       </ExactText>
       <ExactText
         weight="semibold"
