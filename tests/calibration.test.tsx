@@ -1,223 +1,24 @@
-import {act, fireEvent} from '@testing-library/react-native';
-import {
-  fireGestureHandler,
-  getByGestureTestId,
-} from 'react-native-gesture-handler/jest-utils';
-import {useSafeAreaFrame} from 'react-native-safe-area-context';
-import {createDriverSeed} from '../dev/sampleSeed';
+import {act} from '@testing-library/react-native';
 import {createVehicle} from '../dev/seeds';
-import {
-  createSceneState,
-  DEFAULT_MOUNT,
-  overrideScene,
-} from '../dev/simulation/scene';
+import {createSceneState} from '../dev/simulation/scene';
 import {SCENES} from '../dev/simulation/scenes';
-import {getSliceKey} from '../store/persistence/format';
-import {advanceTime, getVisibleScreen, launchApp, press} from './support/app';
-
-// The 1280x720 frame covers this view at half size, with 20 points cropped above and below.
-const VIEW = {x: 0, y: 0, width: 640, height: 320};
-const HOLD_MS = 3200;
-const GUIDES_TITLE = /^Mark your (hood|bonnet)$/;
-const HOOD_HANDLE = /^Edge of the/;
-const NO_HOOD = /^I can’t see the/;
-
-beforeEach(() => {
-  useSafeAreaFrame.mockReturnValue(VIEW);
-});
-
-function createMountScene(mount, scene = SCENES.parkedLevel) {
-  return overrideScene(scene, {mount: {...DEFAULT_MOUNT, ...mount}});
-}
-
-function expectText(text) {
-  expect(getVisibleScreen().getByText(text)).toBeOnTheScreen();
-}
-
-function getStoredVehicles(services) {
-  return JSON.parse(
-    services.storage.getItems()[getSliceKey('vehicles')] ?? '{"data": []}',
-  ).data;
-}
-
-async function startSetup(options = {}) {
-  const services = await launchApp({
-    seed: createDriverSeed({vehicles: []}),
-    scene: 'parkedLevel',
-    ...options,
-  });
-  await press(/^Set up your vehicle/);
-  fireEvent.changeText(
-    getVisibleScreen().getByLabelText('Vehicle name'),
-    'Red Yaris',
-  );
-  await press('Continue');
-  await advanceTime(200);
-  return services;
-}
-
-async function startGuidesStep(options = {}) {
-  const services = await startSetup(options);
-  await advanceTime(HOLD_MS);
-  return services;
-}
-
-async function startLearnStep(options = {}) {
-  const services = await startGuidesStep(options);
-  await press('Confirm');
-  await advanceTime(200);
-  return services;
-}
-
-async function startRecalibration(vehicle) {
-  const services = await launchApp({
-    seed: createDriverSeed({vehicles: [vehicle]}),
-    scene: createMountScene({pitchDeg: 2}),
-  });
-  await press('Settings');
-  await press(/^Manage vehicles|^Vehicles/);
-  await press(/^Recalibrate/);
-  await advanceTime(200);
-  await advanceTime(HOLD_MS);
-  return services;
-}
-
-async function dragGuide(axis, translation) {
-  await act(async () =>
-    fireGestureHandler(getByGestureTestId(`guide-pan-${axis}`), [
-      {},
-      {},
-      translation,
-      translation,
-    ]),
-  );
-}
-
-async function setForeground(services, isForeground) {
-  act(() => services.device.setForeground(isForeground));
-  await advanceTime();
-}
-
-describe('level step', () => {
-  it('acceptance 3: advances only after 3 s within 3 degrees of roll', async () => {
-    const {feed} = await startSetup({scene: 'parkedRolled'});
-    await advanceTime(10000);
-    expectText('Level the phone');
-
-    feed.setScene(createMountScene({rollDeg: 2.5}));
-    await advanceTime(2900);
-    expectText('Level the phone');
-
-    await advanceTime(300);
-    expectText(GUIDES_TITLE);
-  });
-
-  it.each([
-    [{rollDeg: 6}, 'Turn left'],
-    [{rollDeg: -6}, 'Turn right'],
-    [{pitchDeg: 10}, 'Aim lower'],
-    [{pitchDeg: -10}, 'Aim higher'],
-  ])('asks to correct %j with "%s"', async (mount, instruction) => {
-    await startGuidesStep({scene: createMountScene(mount)});
-    expectText(instruction);
-  });
-
-  it('waits for the first frame', async () => {
-    await startGuidesStep({scene: () => createSceneState({hasFrames: false})});
-    expectText('Starting the camera…');
-  });
-
-  it('does not count time in the background towards the hold', async () => {
-    const services = await startSetup();
-    await advanceTime(2000);
-    await setForeground(services, false);
-    await advanceTime(5000);
-    await setForeground(services, true);
-    await advanceTime(2000);
-    expectText('Level the phone');
-  });
-});
-
-describe('hood and lane step', () => {
-  it('saves the vehicle with the measured attitude and the default height', async () => {
-    const services = await startLearnStep({
-      scene: createMountScene({pitchDeg: -3, rollDeg: 2}),
-    });
-    expect(getStoredVehicles(services)).toMatchObject([
-      {
-        name: 'Red Yaris',
-        isActive: true,
-        pitchDeg: -3,
-        rollDeg: 2,
-        cameraHeightM: 1.25,
-        learnedDurationS: 0,
-      },
-    ]);
-  });
-
-  it('saves dragged guides as fractions of the camera frame', async () => {
-    const services = await startGuidesStep();
-    await dragGuide('y', {translationY: -36});
-    await dragGuide('x', {translationX: 32});
-    await press('Confirm');
-    expect(getStoredVehicles(services)).toMatchObject([
-      {hoodLineY: expect.closeTo(0.7), laneCenterX: expect.closeTo(0.55)},
-    ]);
-  });
-
-  it('keeps the hood line below the horizon', async () => {
-    const services = await startGuidesStep({
-      scene: createMountScene({pitchDeg: 0}),
-    });
-    await dragGuide('y', {translationY: -300});
-    await press('Confirm');
-    expect(getStoredVehicles(services)[0].hoodLineY).toBeCloseTo(
-      0.5 + 32 / 360,
-    );
-  });
-
-  it.each([
-    ['increment', 0.8 - 4 / 360],
-    ['decrement', 0.8 + 4 / 360],
-  ])(
-    'moves the hood line on a screen reader %s',
-    async (actionName, expectedHoodLineY) => {
-      const services = await startGuidesStep();
-      const handle = getVisibleScreen().getByRole('adjustable', {
-        name: HOOD_HANDLE,
-      });
-      fireEvent(handle, 'accessibilityAction', {nativeEvent: {actionName}});
-      await press('Confirm');
-      expect(getStoredVehicles(services)[0].hoodLineY).toBeCloseTo(
-        expectedHoodLineY,
-        4,
-      );
-    },
-  );
-
-  it('saves a hood line of 1 when no hood is visible', async () => {
-    const services = await startGuidesStep();
-    await press(NO_HOOD, 'checkbox');
-    await press('Confirm');
-    expect(getStoredVehicles(services)[0].hoodLineY).toBe(1);
-  });
-
-  it('returns to the level step when the phone moves', async () => {
-    const {feed} = await startGuidesStep();
-    feed.setScene(SCENES.parkedRolled);
-    await advanceTime(2000);
-    expectText('Level the phone');
-  });
-
-  it('stays through a brief shake of the mount', async () => {
-    const {feed} = await startGuidesStep();
-    feed.setScene(elapsedS =>
-      elapsedS < 1 ? SCENES.parkedRolled() : SCENES.parkedLevel(),
-    );
-    await advanceTime(2000);
-    expectText(GUIDES_TITLE);
-  });
-});
+import {
+  advanceTime,
+  getVisibleScreen,
+  press,
+  setForeground,
+} from './support/app';
+import {
+  createMountScene,
+  dragGuide,
+  getStoredVehicles,
+  GUIDES_TITLE,
+  startGuidesStep,
+  startLearnStep,
+  startRecalibration,
+  startSetup,
+} from './support/calibration';
+import {expectText} from './support/screenQueries';
 
 describe('learn step', () => {
   it.each([1.0, 1.6])(

@@ -2,12 +2,17 @@ import {act, fireEvent} from '@testing-library/react-native';
 import {BackHandler} from 'react-native';
 import {createSceneState} from '../dev/simulation/scene';
 import {MAX_AWAY_DURATION_MS} from '../store/checkpoint';
-import {advanceTime, getVisibleScreen, press, relaunchApp} from './support/app';
+import {
+  advanceTime,
+  getVisibleScreen,
+  press,
+  relaunchApp,
+  setForeground,
+} from './support/app';
 import {
   loadStoredDrives,
   loadStoredState,
   queryPart,
-  setForeground,
   startDrive,
 } from './support/drive';
 

@@ -148,6 +148,12 @@ describe('the last drive', () => {
     ).toBeOnTheScreen();
   });
 
+  it('is dated yesterday once midnight passes', async () => {
+    await launchApp({seed: seedWithDrive});
+    await advanceTime(12 * HOUR_MS);
+    expect(getButton(/^Last drive · Yesterday/)).toBeOnTheScreen();
+  });
+
   it('is dated yesterday after a night in the background', async () => {
     const {device} = await launchApp({seed: seedWithDrive});
     jest.setSystemTime(NOW_MS + 24 * HOUR_MS);

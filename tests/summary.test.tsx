@@ -1,12 +1,23 @@
 import {fireEvent} from '@testing-library/react-native';
+import {addDays} from 'date-fns';
+import {AccessibilityInfo} from 'react-native';
+import {Navigation} from 'react-native-navigation';
 import {createDriverSeed} from '../dev/sampleSeed';
 import {createDrive} from '../dev/seeds';
-import {advanceTime, getVisibleScreen, launchApp, press} from './support/app';
+import {
+  advanceTime,
+  getVisibleScreen,
+  launchApp,
+  NOW_MS,
+  press,
+  setForeground,
+} from './support/app';
 
 async function openSummary(overrides = {}, localeTag = 'en-GB') {
   const seed = createDriverSeed({drives: [createDrive(overrides)]});
-  await launchApp({seed, device: {localeTag}});
+  const services = await launchApp({seed, device: {localeTag}});
   await press(/^Last drive/);
+  return services;
 }
 
 it.each([
@@ -99,6 +110,17 @@ it('returns to Home on Done', async () => {
   ).toBeOnTheScreen();
 });
 
+it('is dated yesterday after a night in the background', async () => {
+  const services = await openSummary({
+    startedAt: new Date(NOW_MS).toISOString(),
+  });
+  const mergeOptions = jest.spyOn(Navigation, 'mergeOptions');
+  jest.setSystemTime(addDays(NOW_MS, 1));
+  await setForeground(services, true);
+  const [, {topBar}] = mergeOptions.mock.lastCall;
+  expect(topBar.subtitle.text).toBe('Yesterday, 12:00 · Blue Golf');
+});
+
 describe('Delete drive', () => {
   async function deleteFromSummary() {
     await openSummary();
@@ -118,6 +140,16 @@ describe('Delete drive', () => {
     expect(
       getVisibleScreen().getByRole('button', {name: /Median gap: 2.4/}),
     ).toBeOnTheScreen();
+  });
+
+  it('is announced once, though a covered screen shows the notice too', async () => {
+    await openSummary();
+    AccessibilityInfo.announceForAccessibility.mockClear();
+    await press('Delete drive');
+    await press('History');
+    expect(AccessibilityInfo.announceForAccessibility.mock.calls).toEqual([
+      ['Drive deleted'],
+    ]);
   });
 
   it('cannot be undone after 5 s', async () => {

@@ -13,22 +13,9 @@ import {
 import {createDevServices} from '../../dev/devServices';
 import type {DevOptions, DevServices} from '../../dev/devServices';
 import {startApp} from '../../navigation/startApp';
+import {advanceTime, simulateDowntime} from './clock';
 
-/** The local time at which every whole-app test starts: a Wednesday. */
-export const NOW_MS = new Date(2027, 0, 13, 12, 0).getTime();
-
-beforeEach(() => {
-  jest.useFakeTimers({now: NOW_MS});
-});
-
-afterEach(() => {
-  jest.clearAllTimers();
-});
-
-/** Runs the timers and promises that fall due within durationMs, and renders. */
-export async function advanceTime(durationMs = 0): Promise<void> {
-  await act(() => jest.advanceTimersByTimeAsync(durationMs));
-}
+export {advanceTime, NOW_MS} from './clock';
 
 /** Runs an entry point on react-native-navigation's mock. */
 export async function renderEntryPoint(entryPoint: () => void): Promise<void> {
@@ -57,10 +44,8 @@ export async function relaunchApp(
   downtimeMs = 0,
 ): Promise<DevServices> {
   const storedItems = services.storage.getItems();
-  const launchMs = Date.now() + downtimeMs;
   screen.unmount();
-  jest.clearAllTimers();
-  jest.setSystemTime(launchMs);
+  simulateDowntime(downtimeMs);
   return launchApp({...options, storedItems});
 }
 
@@ -80,5 +65,13 @@ export async function press(name: string | RegExp, role = 'button') {
 /** Presses the native top bar's back button. */
 export async function pressBack() {
   fireEvent.press(getVisibleScreen().getByTestId('back-button'));
+  await advanceTime();
+}
+
+export async function setForeground(
+  services: DevServices,
+  isForeground: boolean,
+) {
+  await act(async () => services.device.setForeground(isForeground));
   await advanceTime();
 }

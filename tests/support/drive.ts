@@ -16,7 +16,7 @@ import type {Vehicle} from '../../store/vehicles';
 import {advanceTime, getVisibleScreen, launchApp, press} from './app';
 
 /** Long enough for the lead to be tracked and an issue to be raised. */
-export const SETTLE_MS = 3000;
+const WARM_UP_MS = 3000;
 
 const LANDSCAPE_FRAME = {x: 0, y: 0, width: 844, height: 390};
 
@@ -27,7 +27,7 @@ interface DriveOptions extends DevOptions {
 /** Launches the app, taps Start and drives for durationMs. */
 export async function startDrive(
   {vehicle, seed, ...options}: DriveOptions,
-  durationMs = SETTLE_MS,
+  durationMs = WARM_UP_MS,
 ): Promise<DevServices> {
   jest.mocked(useSafeAreaFrame).mockReturnValue(LANDSCAPE_FRAME);
   const vehicles = [createVehicle(vehicle)];
@@ -49,14 +49,6 @@ export function queryPart(testId: string) {
 
 export async function performGesture(testId: 'scene-tap' | 'scene-long-press') {
   await act(async () => fireGestureHandler(getByGestureTestId(testId)));
-}
-
-export async function setForeground(
-  services: DevServices,
-  isForeground: boolean,
-) {
-  await act(async () => services.device.setForeground(isForeground));
-  await advanceTime();
 }
 
 /** Returns the state that a launch would load from what is stored now. */

@@ -1,22 +1,9 @@
 import {createDevServices} from '../../dev/devServices';
 import type {DevOptions, DevServices} from '../../dev/devServices';
 import {createAppStore} from '../../store/store';
+import {advanceTime, simulateDowntime} from './clock';
 
-/** The local time at which every store test starts: a Wednesday. */
-export const NOW_MS = new Date(2027, 0, 13, 12, 0).getTime();
-
-beforeEach(() => {
-  jest.useFakeTimers({now: NOW_MS});
-});
-
-afterEach(() => {
-  jest.clearAllTimers();
-});
-
-/** Runs the timers and promises that fall due within durationMs. */
-export function advanceTime(durationMs = 0): Promise<void> {
-  return jest.advanceTimersByTimeAsync(durationMs);
-}
+export {advanceTime, NOW_MS} from './clock';
 
 /** Returns a store on stand-ins that has not read its storage yet. */
 export function createStore(options: DevOptions = {}) {
@@ -39,9 +26,6 @@ export async function loadStore(
 /** Kills the app once its pending writes have run, then loads what it had stored. */
 export async function reloadStore({storage}: DevServices, downtimeMs = 0) {
   await advanceTime();
-  const launchMs = Date.now() + downtimeMs;
-  // This also resets the fake clock.
-  jest.clearAllTimers();
-  jest.setSystemTime(launchMs);
+  simulateDowntime(downtimeMs);
   return loadStore({storedItems: storage.getItems()});
 }
