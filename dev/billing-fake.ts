@@ -105,7 +105,7 @@ export function createBillingFake(
     transactions.emit(buildEntitlement());
   }
 
-  async function respond<Result>(
+  async function runIfReachable<Result>(
     getResult: () => Result | Promise<Result>,
   ): Promise<Result> {
     if (!isReachable) {
@@ -135,13 +135,13 @@ export function createBillingFake(
   }
 
   return {
-    getProducts: () => respond(() => PRODUCTS),
-    purchase: productId => respond(() => runPurchase(productId)),
-    restore: () => respond(buildEntitlement),
-    getEntitlement: () => respond(buildEntitlement),
+    getProducts: () => runIfReachable(() => PRODUCTS),
+    purchase: productId => runIfReachable(() => runPurchase(productId)),
+    restore: () => runIfReachable(buildEntitlement),
+    getEntitlement: () => runIfReachable(buildEntitlement),
     subscribeToEntitlement: transactions.subscribe,
     openSubscriptionPage: () =>
-      respond(() => {
+      runIfReachable(() => {
         subscriptionPageOpenCount += 1;
       }),
     setPurchaseOutcome(outcome) {

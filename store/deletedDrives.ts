@@ -4,7 +4,7 @@ import type {Drive, DrivesRoot} from './drives';
 import type {Thunk} from './thunk';
 import {deleteVehicle} from './vehicles';
 
-export const UNDO_TIMEOUT_MS = 5000;
+const UNDO_TIMEOUT_MS = 5000;
 
 /** The drives whose deletion can still be undone, most recent last. Never stored. */
 export interface DeletedDrivesRoot {

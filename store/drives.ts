@@ -4,7 +4,7 @@ import type {DriveTotals} from '../monitor/types';
 import {deleteVehicle} from './vehicles';
 
 /** A drive is under 700 bytes of JSON, so a shard stays far below the 1 MB limit. */
-export const MAX_SHARD_DRIVE_COUNT = 250;
+const MAX_SHARD_DRIVE_COUNT = 250;
 
 export const END_REASONS = [
   'stopped',

@@ -22,11 +22,11 @@ export function watchEntitlement(
     if (premium && expiresAt !== null) {
       const remainingMs = Date.parse(expiresAt) - clock.getEpochMs();
       const delayMs = Math.min(remainingMs, MAX_EXPIRY_TIMER_MS);
-      expiryTimer = setTimeout(refresh, delayMs);
+      expiryTimer = setTimeout(refreshAndReschedule, delayMs);
     }
   }
 
-  function refresh(): void {
+  function refreshAndReschedule(): void {
     store.dispatch(refreshEntitlement());
     scheduleExpiry();
   }
@@ -41,8 +41,8 @@ export function watchEntitlement(
   });
   device.subscribeToForeground(isForeground => {
     if (isForeground) {
-      refresh();
+      refreshAndReschedule();
     }
   });
-  refresh();
+  refreshAndReschedule();
 }

@@ -2,7 +2,7 @@ import type {CheckpointRoot} from './checkpoint';
 import type {EntitlementRoot} from './entitlement';
 import {selectVehicle, type VehiclesRoot} from './vehicles';
 
-export const FREE_DRIVE_COUNT = 10;
+const FREE_DRIVE_COUNT = 10;
 export const FREE_TREND_WEEK_COUNT = 6;
 const FREE_VEHICLE_COUNT = 1;
 

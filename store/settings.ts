@@ -1,5 +1,6 @@
 import {createSelector, createSlice} from '@reduxjs/toolkit';
 import type {PayloadAction} from '@reduxjs/toolkit';
+import {clamp} from '../monitor/math';
 import type {SoundPackId} from '../services/audio';
 import {selectCanChooseAlertSound, type PremiumRoot} from './gates';
 
@@ -44,7 +45,7 @@ export interface SettingsRoot {
 export function normalizeThreshold(thresholdS: number): number {
   const stepsPerS = 1 / THRESHOLD_STEP_S;
   const roundedS = Math.round(thresholdS * stepsPerS) / stepsPerS;
-  return Math.min(MAX_THRESHOLD_S, Math.max(MIN_THRESHOLD_S, roundedS));
+  return clamp(roundedS, MIN_THRESHOLD_S, MAX_THRESHOLD_S);
 }
 
 export const settingsSlice = createSlice({

@@ -8,7 +8,7 @@ export interface VehiclePaint {
   body: string;
   shade: string;
   glass: string;
-  tyre: string;
+  tire: string;
   lamp: string;
   shadow: string;
 }
@@ -18,7 +18,7 @@ const SILVER: VehiclePaint = {
   body: '#DCE3EB',
   shade: '#98A5B3',
   glass: '#18202A',
-  tyre: '#05070A',
+  tire: '#05070A',
   lamp: '#6C7A89',
   shadow: '#00000066',
 };

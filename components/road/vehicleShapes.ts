@@ -5,7 +5,7 @@ import type {VehiclePaint} from './vehiclePaints';
 export const SHAPE_WIDTH = 100;
 
 export interface VehicleShape {
-  /** The view box's height. The tyres stand 3 units above its bottom edge. */
+  /** The view box's height. The tires stand 3 units above its bottom edge. */
   height: number;
   /** The drawing's width on a drawn lane, as a fraction of the lane's width. */
   laneWidthRatio: number;
@@ -49,7 +49,7 @@ const CAR: VehicleShape = {
   laneWidthRatio: 0.66,
   layers: [
     {paint: 'shadow', path: traceShadow(74)},
-    {paint: 'tyre', path: traceRectPair(9, 56, 15, 19, 4)},
+    {paint: 'tire', path: traceRectPair(9, 56, 15, 19, 4)},
     {paint: 'body', path: traceRectPair(4, 20, 10, 5.5, 2.7)},
     {
       paint: 'panel',
@@ -76,7 +76,7 @@ const TRUCK: VehicleShape = {
   laneWidthRatio: 0.7,
   layers: [
     {paint: 'shadow', path: traceShadow(100)},
-    {paint: 'tyre', path: traceRectPair(9, 80, 21, 21, 4)},
+    {paint: 'tire', path: traceRectPair(9, 80, 21, 21, 4)},
     {paint: 'shade', path: traceRectPair(0, 34, 5, 15, 2)},
     {paint: 'panel', path: traceRect(6, 0, 88, 80, 6)},
     {paint: 'shade', path: traceRect(49.3, 5, 1.4, 68, 0.7)},
@@ -99,7 +99,7 @@ const MOTORCYCLE: VehicleShape = {
     {paint: 'shade', path: traceRectPair(2, 36, 17, 10, 5)},
     {paint: 'shade', path: traceRect(4, 66, 92, 7, 3.5)},
     {paint: 'shade', path: traceRectPair(16, 88, 19, 50, 9)},
-    {paint: 'tyre', path: traceRect(38, 116, 24, 49, 11)},
+    {paint: 'tire', path: traceRect(38, 116, 24, 49, 11)},
     {
       paint: 'panel',
       path: 'M36 34H64Q76 35 81 46L89 66Q90 73 83 73L72 60L69 92H31L28 60L17 73Q10 73 11 66L19 46Q24 35 36 34Z',

@@ -1,9 +1,11 @@
+import {
+  HISTOGRAM_BIN_COUNT,
+  HISTOGRAM_BIN_WIDTH_S,
+} from '../../monitor/driveAggregator';
 import type {Drive} from '../../store/drives';
 import {createDrive, createVehicle} from './records';
 
 const HOUR_MS = 60 * 60_000;
-const BIN_COUNT = 9;
-const BIN_WIDTH_S = 0.5;
 const THRESHOLD_S = 2;
 /** The standard deviation of the logarithm of the gap within a drive. */
 const GAP_LOG_DEVIATION = 0.33;
@@ -25,8 +27,8 @@ function getVariation(index: number, step: number): number {
 
 /** Spreads measuredS over the bins as a log-normal distribution around medianGapS. */
 function createHistogram(medianGapS: number, measuredS: number): number[] {
-  const weights = Array.from({length: BIN_COUNT}, (_value, index) => {
-    const gapS = (index + 0.5) * BIN_WIDTH_S;
+  const weights = Array.from({length: HISTOGRAM_BIN_COUNT}, (_value, index) => {
+    const gapS = (index + 0.5) * HISTOGRAM_BIN_WIDTH_S;
     const deviation = Math.log(gapS / medianGapS) / GAP_LOG_DEVIATION;
     return Math.exp(-(deviation ** 2) / 2) / gapS;
   });
@@ -67,7 +69,9 @@ export function createDriveHistory({
       distanceDrivenM: durationS * (14 + 13 * getVariation(index, 11)),
       medianGapS,
       histogram,
-      belowThresholdS: sumValues(histogram.slice(0, THRESHOLD_S / BIN_WIDTH_S)),
+      belowThresholdS: sumValues(
+        histogram.slice(0, THRESHOLD_S / HISTOGRAM_BIN_WIDTH_S),
+      ),
       reliableS: measuredS * 0.96,
       measuredS,
       alertsFired: Math.floor(3 * getVariation(index, 13)),

@@ -27,7 +27,7 @@ export interface SequencePlayer {
   play(observeFrame: ObserveFrame): () => void;
 }
 
-function delay(durationMs: number): Promise<void> {
+function waitForDuration(durationMs: number): Promise<void> {
   return new Promise(resolve => setTimeout(resolve, durationMs));
 }
 
@@ -71,7 +71,7 @@ export function createSequencePlayer(
       const isDue = isFrameDue(frame.timestampMs - lastObservedMs, config);
       const [observation] = await Promise.all([
         isDue ? observeFrame(frame, config) : null,
-        delay(Math.min(intervalMs, MAX_FRAME_WAIT_MS)),
+        waitForDuration(Math.min(intervalMs, MAX_FRAME_WAIT_MS)),
       ]);
       if (signal.aborted) {
         return;

@@ -3,7 +3,7 @@ import Tts from 'react-native-tts';
 import type {AlertSound} from '../../services/audio';
 import {rejectOnAbort} from './abort';
 
-/** An alert is urgent: speech that has not started by then gives way to the tone. */
+/** An alert is urgent: speech that has not started by then is replaced by the tone. */
 const START_TIMEOUT_MS = 1500;
 
 /** Both engines expect language-REGION, without a script: zh-CN, not zh-Hans. */

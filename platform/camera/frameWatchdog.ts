@@ -21,7 +21,7 @@ export function createFrameWatchdog(
   let restartCount = 0;
   let sessionError: Error | null = null;
 
-  function stop(): void {
+  function stopWatching(): void {
     clearTimeout(timer);
     timer = undefined;
   }
@@ -31,7 +31,7 @@ export function createFrameWatchdog(
     timer = setTimeout(handleTimeout, timeoutMs);
   }
 
-  function start(): void {
+  function startWatching(): void {
     sessionError = null;
     setTimer(FRAME_TIMEOUT_MS);
   }
@@ -39,11 +39,11 @@ export function createFrameWatchdog(
   function handleTimeout(): void {
     if (restartCount < MAX_RESTART_COUNT) {
       restartCount++;
-      start();
+      startWatching();
       onRestart();
       return;
     }
-    stop();
+    stopWatching();
     onFailure(
       sessionError ??
         new Error(
@@ -53,12 +53,12 @@ export function createFrameWatchdog(
   }
 
   return {
-    start,
-    stop,
+    start: startWatching,
+    stop: stopWatching,
     recordFrame() {
       if (timer !== undefined) {
         restartCount = 0;
-        start();
+        startWatching();
       }
     },
     recordError(error) {

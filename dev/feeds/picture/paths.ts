@@ -2,7 +2,7 @@ import {projectPoint} from '../../simulation/projection';
 import type {RoadPoint} from '../../simulation/projection';
 import type {SceneState} from '../../simulation/scene';
 
-export const NEAR_RANGE_M = 2.5;
+const NEAR_RANGE_M = 2.5;
 
 // Dense enough that a bend looks smooth.
 const RIBBON_RANGES_M = [

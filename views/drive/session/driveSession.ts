@@ -98,22 +98,22 @@ export function createDriveSession({
     return recorder.finish(endReason);
   }
 
-  function finish(endReason: EndReason): void {
+  function finishSession(endReason: EndReason): void {
     const result = endDrive(endReason);
     if (result !== null) {
       onFinish(result);
     }
   }
 
-  function pause(): void {
+  function pauseSession(): void {
     releaseResources(foregroundResources);
     recorder.saveCheckpoint({isPaused: true});
   }
 
-  async function resume(): Promise<void> {
+  async function resumeSession(): Promise<void> {
     // The monotonic clock may stand still while the phone sleeps.
     if (selectIsAwayLimitExceeded(store.getState(), clock.getEpochMs())) {
-      finish('away');
+      finishSession('away');
       return;
     }
     recorder.saveCheckpoint({isPaused: false});
@@ -121,16 +121,16 @@ export function createDriveSession({
     acquireForegroundResources();
     const status = await permissions.getStatus();
     if (status.camera !== 'granted') {
-      finish('cameraError');
+      finishSession('cameraError');
     }
   }
 
   function handleForegroundChange(isForeground: boolean): void {
     const {isMeasuring} = snapshots.getSnapshot();
     if (isForeground && !isMeasuring) {
-      resume();
+      resumeSession();
     } else if (!isForeground && isMeasuring) {
-      pause();
+      pauseSession();
     }
   }
 
@@ -146,12 +146,12 @@ export function createDriveSession({
         ),
         device.subscribeToForeground(handleForegroundChange),
         camera.subscribeToFailures(({source}) =>
-          finish(FAILURE_END_REASONS[source]),
+          finishSession(FAILURE_END_REASONS[source]),
         ),
       );
       acquireForegroundResources();
     },
-    stop: () => finish('stopped'),
+    stop: () => finishSession('stopped'),
     setSoundOn(soundOn) {
       store.dispatch(updateSettings({soundOn}));
       if (!soundOn) {
