@@ -1,5 +1,6 @@
 import {act, fireEvent, within} from '@testing-library/react-native';
 import {SectionList} from 'react-native';
+import {Path} from 'react-native-svg';
 import {createDriverSeed} from '../dev/sampleSeed';
 import {
   createDrive,
@@ -166,6 +167,33 @@ describe('the trend', () => {
     expect(
       within(getChart()).getByText('2.4', {includeHiddenElements: true}),
     ).toBeOnTheScreen();
+  });
+
+  it('redraws its line when a drive is deleted', async () => {
+    const createDriveOn = (day, medianGapS) =>
+      createDrive({
+        id: `drive-${day}`,
+        startedAt: new Date(2027, 0, day, 9).toISOString(),
+        medianGapS,
+      });
+    const readLinePaths = () =>
+      getChart()
+        .findAllByType(Path)
+        .map(path => path.props.d);
+    await openHistory({
+      drives: [
+        createDriveOn(12, 2.8),
+        createDriveOn(11, 2.2),
+        createDriveOn(5, 2.4),
+      ],
+    });
+    fireEvent(getChart(), 'layout', {nativeEvent: {layout: VIEWPORT}});
+    const pathsBefore = readLinePaths();
+
+    await pressElement(getOpenRows()[0]);
+    await press('Delete drive');
+
+    expect(readLinePaths()).not.toEqual(pathsBefore);
   });
 
   it('says so when no week has a median', async () => {

@@ -68,6 +68,8 @@ export function TrendPlot({
       </Svg>
       <View style={styles.line}>
         <LineChart
+          // LineChart moves its dots but not its line when dataSet changes.
+          key={points.map(point => point.medianGapS).join()}
           {...BARE_CHART_PROPS}
           areaChart
           dataSet={ranges.map(range => ({...range, data}))}
