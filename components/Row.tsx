@@ -34,7 +34,7 @@ export function Row({
   );
   const content = (
     <>
-      {icon && <Icon name={icon} />}
+      {icon && !isLargeText && <Icon name={icon} />}
       <View style={styles.labels}>
         <Text>{title}</Text>
         {subtitle !== undefined && (

@@ -40,6 +40,8 @@ export function Text({
     <UiText
       allowFontScaling={false}
       center={isCentered}
+      // Like the system's labels, avoids a last line of one word and keeps Korean words whole.
+      lineBreakStrategyIOS="standard"
       style={[
         {
           color: colors[color],

@@ -43,13 +43,12 @@ export const de: Catalog = {
   'format.yesterday': 'Gestern',
   'format.dayAndTime': '{day}, {time}',
   'about.title': 'Info',
-  'about.tagline':
-    'Der Zeitabstand zum Fahrzeug vor dir, gemessen auf deinem Handy.',
+  'about.tagline': 'Der Zeitabstand nach vorn, gemessen auf deinem\u00a0Handy.',
   'about.version': 'Version {version}',
   'calibration.stepCount': 'Schritt {stepNumber} von {stepCount}',
   'calibration.levelTitle': 'Handy ausrichten',
   'calibration.levelDescription':
-    'Parke auf ebener Fläche. Drehe das Handy, bis die Linie waagerecht im Streifen liegt.',
+    'Parke auf ebener Fläche. Drehe das Handy, bis die Linie waagerecht im Streifen\u00a0liegt.',
   'calibration.startingCamera': 'Kamera startet\u00a0…',
   'calibration.turnLeft': 'Nach links drehen',
   'calibration.turnRight': 'Nach rechts drehen',
@@ -62,11 +61,11 @@ export const de: Catalog = {
   'calibration.degrees': '{value, number}°',
   'calibration.guidesTitle': 'Haube markieren',
   'calibration.guidesDescription':
-    'Ziehe die Linie an den Rand der Motorhaube und die Hilfslinie in die Spurmitte.',
+    'Ziehe die Linie an den Rand der Motorhaube und die Hilfslinie in die Spurmitte. Tippen geht auch.',
   'calibration.laneTitle': 'Spur markieren',
   'calibration.laneDescription':
-    'Ziehe die Hilfslinie in die Mitte deiner Spur.',
-  'calibration.noHood': 'Haube nicht im Bild',
+    'Ziehe die Hilfslinie in die Mitte deiner Spur. Tippen geht auch.',
+  'calibration.noHood': 'Keine Haube zu sehen',
   'calibration.hoodLine': 'Rand der Motorhaube',
   'calibration.hoodLineValue': '{percent} von unten',
   'calibration.laneGuide': 'Mitte deiner Spur',
@@ -74,22 +73,22 @@ export const de: Catalog = {
   'calibration.confirm': 'Bestätigen',
   'calibration.learnTitle': 'Fahr wie gewohnt',
   'calibration.learnDescription':
-    'Gapline lernt die Kamerahöhe in {seconds, plural, one {# Sekunde} other {# Sekunden}} Fahrt über {speed}. Du musst nichts antippen.',
+    'Gapline lernt die Kamerahöhe in {seconds, plural, one {# Sekunde} other {# Sekunden}} Fahrt über {speed}. Du musst dafür nichts\u00a0tun.',
   'calibration.secondsLeft':
     '{seconds, plural, one {Sekunde übrig} other {Sekunden übrig}}',
   'calibration.learning': 'Lernt',
   'calibration.needsSpeed': 'Wartet auf Tempo über {speed}',
   'calibration.needsVehicles': 'Wartet auf Fahrzeuge vor dir',
   'calibration.needsLocation':
-    'Zum Lernen braucht Gapline den genauen Standort für dein Tempo.',
+    'Zum Lernen fehlt der genaue Standort für dein\u00a0Tempo.',
   'calibration.allowLocation': 'Standort erlauben',
-  'calibration.finishLater': 'Bei der ersten Fahrt',
+  'calibration.finishLater': 'Später abschließen',
   'calibration.learnedTitle': 'Alles bereit',
   'calibration.learnedDescription':
     '{vehicleName} ist kalibriert und bereit für die nächste Fahrt.',
   'calibration.cameraPermissionTitle': 'Kein Zugriff auf die Kamera',
   'calibration.cameraPermissionDescription':
-    'Gapline braucht sie, um die Straße zu sehen. Nichts wird aufgezeichnet.',
+    'Gapline braucht sie, um die Straße zu sehen. Nichts wird\u00a0aufgezeichnet.',
   'calibration.allowCamera': 'Kamera erlauben',
   'calibration.cameraFailureTitle': 'Kamera ausgefallen',
   'calibration.cameraFailureDescription':
@@ -135,7 +134,8 @@ export const de: Catalog = {
   'drive.soundOff': 'Ton aus',
   'drive.soundOn': 'Ton an',
   'history.title': 'Verlauf',
-  'history.empty': 'Noch keine Fahrten – tippe auf der Startseite auf „Start“.',
+  'history.empty':
+    'Noch keine Fahrten. Tippe auf der Startseite auf\u00a0„Start“.',
   'history.medianGap': 'Mittlerer Abstand',
   'history.trendPeriod': 'Zeitraum des Trends',
   'history.weekly': 'Woche',
@@ -149,14 +149,14 @@ export const de: Catalog = {
   'history.deleteLocked': 'Fahrt löschen: {date}',
   'home.sound': 'Warnton',
   'home.soundOff': 'Der Ton ist aus. Warnungen sind nur zu sehen.',
-  'home.vehicleDetails': '{driveSide} · Kalibriert am {date}',
+  'home.vehicleDetails': '{driveSide} · Kalibriert:\u00a0{date}',
   'home.vehicleLearning': '{driveSide} · Lernt noch',
   'home.switchVehicle': 'Fahrzeug wechseln',
   'home.manageVehicles': 'Fahrzeuge verwalten',
   'home.setUpVehicle': 'Fahrzeug einrichten',
-  'home.setUpVehicleDetails': 'Etwa eine Minute, im Stand',
+  'home.setUpVehicleDetails': 'Etwa eine Minute, im\u00a0Stand',
   'home.lastDrive': 'Letzte Fahrt · {date}',
-  'home.medianGapOver': 'Mittlerer Abstand über {duration}',
+  'home.medianGapOver': 'Mittlerer Abstand in\u00a0{duration}',
   'home.noDrives': 'Noch keine Fahrten',
   'home.noDrivesDetails':
     'Befestige das Handy mit Blick zur Straße und tippe auf „Start“.',
@@ -170,16 +170,16 @@ export const de: Catalog = {
   'language.title': 'Sprache',
   'language.automatic': 'Automatisch',
   'language.automaticDetail': 'Wie dein Handy: {language}',
-  'legal.safety': 'Sicherheitshinweis',
-  'legal.terms': 'Nutzungsbedingungen',
-  'legal.privacy': 'Datenschutzerklärung',
+  'legal.safety': 'Sicherheits\u00adhinweis',
+  'legal.terms': 'Nutzungs\u00adbedingungen',
+  'legal.privacy': 'Datenschutz\u00aderklärung',
   'legal.licenses': 'Open-Source-Lizenzen',
   'legal.termsAidTitle': 'Was Gapline ist',
   'legal.termsAidText':
     'Gapline unterstützt deine Aufmerksamkeit und ist kein System, das Kollisionen verhindert. Zahlen und Warnungen sind Schätzungen. Die App kann sich irren, übersieht manche Fahrzeuge und bremst oder lenkt nie.',
   'legal.termsDriverTitle': 'Du sitzt am Steuer',
   'legal.termsDriverText':
-    'Du bist dafür verantwortlich, sicher zu fahren und die örtlichen Gesetze einzuhalten, auch die Regeln für Handyhalterungen. Richte die App im Stand ein und berühre das Handy nicht während der Fahrt.',
+    'Du bist dafür verantwortlich, sicher zu fahren und die örtlichen Gesetze einzuhalten, auch die Regeln für Halterungen. Richte die App im Stand ein und berühre das Handy nicht während der Fahrt.',
   'legal.termsSubscriptionTitle': 'Premium-Abos',
   'legal.termsSubscriptionText':
     'Dein App-Store berechnet bei der Bestätigung den angezeigten Preis. Ein Abo verlängert sich jede Woche, jeden Monat oder jedes Jahr, bis du es mindestens 24 Stunden vor der Verlängerung in deinem Store-Konto kündigst. Das Löschen der App kündigt es nicht. „Dauerhaft“ ist eine einmalige Zahlung. Erstattungen wickelt dein App-Store ab.',
@@ -197,7 +197,7 @@ export const de: Catalog = {
     'Bilder werden beim Einrichten und Fahren im Arbeitsspeicher ausgewertet und dann verworfen. Nichts wird aufgezeichnet. Gapline nutzt weder das Mikrofon noch deine Fotos.',
   'legal.privacyLocationTitle': 'Standort und Bewegung',
   'legal.privacyLocationText':
-    'Der Standort dient nur deinem Tempo, solange die App geöffnet ist. Deine Position wird sofort verworfen und nie gespeichert. Du kannst die App auch ohne Standort nutzen. Bewegungssensoren zeigen, wie das Handy geneigt ist und sich dreht.',
+    'Der Standort dient nur deinem Tempo, solange die App geöffnet ist. Deine Position wird sofort verworfen und nie gespeichert. Du kannst die App auch ohne Standort nutzen. Bewegungs\u00adsensoren erkennen, wie das Handy geneigt ist und sich dreht.',
   'legal.privacyStorageTitle': 'Was gespeichert wird',
   'legal.privacyStorageText':
     'Deine Einstellungen, deine Fahrzeuge samt Kalibrierung, eine Übersicht jeder Fahrt ohne Route und dein Premium-Status. Diese Daten sind von Cloud-Backups ausgenommen, unter Android auch vom Umzug auf ein neues Handy.',
@@ -215,19 +215,19 @@ export const de: Catalog = {
     'Nutze die Kontaktdaten des Anbieters auf der Seite von Gapline in deinem App-Store.',
   'legal.licensesIntro': 'Gapline baut auf diesen Open-Source-Projekten auf.',
   'permissions.title': 'Zwei Freigaben',
-  'permissions.subtitle': 'Beide gelten nur, solange die App geöffnet ist.',
+  'permissions.subtitle': 'Beide gelten nur bei offener App.',
   'permissions.cameraRequiredTitle': 'Kamera benötigt',
   'permissions.cameraRequiredSubtitle':
-    'Ohne sie kann Gapline den Abstand nicht messen.',
+    'Ohne sie ist keine Messung\u00a0möglich.',
   'permissions.cameraTitle': 'Kamera',
   'permissions.cameraText':
     'Misst den Abstand zum Fahrzeug vor dir. Bilder werden nur ausgewertet und nie gespeichert.',
   'permissions.cameraBlocked': 'Blockiert',
   'permissions.cameraBlockedHelp':
-    'Erlaube die Kamera in den Einstellungen deines Handys, um eine Fahrt zu starten.',
-  'permissions.locationTitle': 'Standort, nur fürs Tempo',
+    'Erlaube die Kamera in den Einstellungen, um eine Fahrt zu\u00a0starten.',
+  'permissions.locationTitle': 'Standort fürs Tempo',
   'permissions.locationText':
-    'Macht aus der Entfernung Sekunden. Deine Position wird nie gespeichert. Ohne Standort siehst du Nah, Mittel oder Weit.',
+    'Rechnet in Sekunden um, ohne deine Position zu speichern. Sonst siehst du nur Nah, Mittel oder\u00a0Weit.',
   'permissions.locationDenied': 'Nicht erlaubt',
   'permissions.locationDeniedHelp':
     'Erlaube den Standort in den Einstellungen deines Handys, um Sekunden und Tempo zu sehen.',
@@ -244,8 +244,8 @@ export const de: Catalog = {
   'premium.subtitle': 'Die Live-Messung bleibt kostenlos.',
   'premium.addVehicleSubtitle':
     'Ein zweites Fahrzeug erfordert Premium. Die Live-Messung bleibt kostenlos.',
-  'premium.historyBenefit': 'Unbegrenzter Verlauf',
-  'premium.trendsBenefit': 'Alle Wochen- und Monatstrends',
+  'premium.historyBenefit': 'Verlauf ohne Limit',
+  'premium.trendsBenefit': 'Trends je Woche und\u00a0Monat',
   'premium.vehiclesBenefit': 'Mehrere Fahrzeuge',
   'premium.soundsBenefit': 'Ansagen und Klangpakete',
   'premium.plans': 'Tarife',
@@ -286,7 +286,8 @@ export const de: Catalog = {
     'Dein Kauf wartet auf Genehmigung oder Zahlung. Premium ist aktiv, sobald der Store ihn bestätigt.',
   'premium.alreadyOwned':
     'Du hast Premium bereits. Dir wurde nichts erneut berechnet.',
-  'premium.restored': 'Dein Kauf ist wiederhergestellt. Premium ist aktiv.',
+  'premium.restored':
+    'Dein Kauf ist wieder\u00adhergestellt. Premium ist\u00a0aktiv.',
   'premium.nothingToRestore':
     'Nichts gefunden. Dieses Store-Konto hat keinen aktiven Gapline-Kauf.',
   'premium.storeUnreachable':
@@ -310,13 +311,13 @@ export const de: Catalog = {
     'Kein Konto, keine Aufnahmen, kein\u00a0Tracking.',
   'safetyNotice.accept': 'Akzeptieren',
   'settings.title': 'Einstellungen',
-  'settings.threshold': 'Mindestabstand',
+  'settings.threshold': 'Sollabstand',
   'settings.thresholdDetail':
     'Gelb unter {threshold}, rot\u00a0unter\u00a0{shortGap}',
   'settings.colorBlindThresholdDetail':
     'Orange unter {threshold}, magenta\u00a0unter\u00a0{shortGap}',
-  'settings.decreaseThreshold': 'Mindestabstand verringern',
-  'settings.increaseThreshold': 'Mindestabstand erhöhen',
+  'settings.decreaseThreshold': 'Sollabstand verringern',
+  'settings.increaseThreshold': 'Sollabstand erhöhen',
   'settings.alerts': 'Warnungen',
   'settings.sound': 'Ton',
   'settings.alertStyle': 'Warnart',
@@ -328,21 +329,21 @@ export const de: Catalog = {
   'settings.roadView': 'Straße',
   'settings.largeReadout': 'Große Anzeige',
   'settings.highContrast': 'Hoher Kontrast',
-  'settings.cbPalette': 'Farben bei Farbschwäche',
+  'settings.cbPalette': 'Palette für Farben\u00adblinde',
   'settings.general': 'Allgemein',
   'settings.noVehicle': 'Keines',
   'settings.permissions': 'Freigaben',
   'settings.purchases': 'Käufe',
   'settings.premium': 'Premium',
   'settings.premiumUnlocked': 'Aktiv',
-  'settings.restorePurchases': 'Käufe wiederherstellen',
+  'settings.restorePurchases': 'Käufe wieder\u00adherstellen',
   'soundPacks.title': 'Klangpaket',
   'soundPacks.tones': 'Signale',
   'soundPacks.classic': 'Klassisch',
   'soundPacks.chime': 'Glocke',
   'soundPacks.marimba': 'Marimba',
   'soundPacks.sonar': 'Sonar',
-  'soundPacks.classicDetail': 'Klare, gleichmäßige Töne',
+  'soundPacks.classicDetail': 'Klare, stete Pieptöne',
   'soundPacks.chimeDetail': 'Helle Glocken',
   'soundPacks.marimbaDetail': 'Warme Holzklänge',
   'soundPacks.sonarDetail': 'Hallende Pings',
@@ -357,7 +358,7 @@ export const de: Catalog = {
     'Warnungen ertönen auch im Lautlos-Modus und über deiner Musik. Fehlt eine Stimme für deine Sprache, ertönt das Signal.',
   'storageError.title': 'Daten nicht lesbar',
   'storageError.unreadable':
-    'Gapline konnte deine Fahrzeuge, Fahrten und Einstellungen nicht lesen. Nichts wurde geändert oder gelöscht.',
+    'Gapline konnte deine Fahrzeuge, Fahrten und Einstellungen nicht lesen. Nichts wurde geändert oder\u00a0gelöscht.',
   'storageError.corrupt':
     'Ein Teil deiner Daten ist beschädigt. Nichts wurde geändert oder gelöscht.',
   'storageError.retryFailed':
@@ -377,7 +378,7 @@ export const de: Catalog = {
   'summary.duration': 'Dauer',
   'summary.distance': 'Strecke',
   'summary.coverageNote':
-    'Freie Straße und stockender Verkehr zählen als nicht gemessen.',
+    'Freie Straße und stockender Verkehr zählen als nicht\u00a0gemessen.',
   'summary.awayTitle': 'Automatisch beendet',
   'summary.awayDetails':
     'Gapline war länger als {minutes} Minuten im Hintergrund. Die Fahrt wurde gespeichert.',
@@ -397,17 +398,17 @@ export const de: Catalog = {
   'summary.deleteDrive': 'Fahrt löschen',
   'units.title': 'Einheiten',
   'units.auto': 'Automatisch',
-  'units.metric': 'km/h und m',
-  'units.imperial': 'mph und ft',
+  'units.metric': 'km/h und\u00a0m',
+  'units.imperial': 'mph und\u00a0ft',
   'units.automaticDetail': 'Wie deine Region: {units}',
   'units.footnote': 'Der Abstand steht immer in Sekunden.',
   'vehicleForm.addTitle': 'Fahrzeug einrichten',
   'vehicleForm.addSubtitle':
-    'Das dauert etwa eine Minute. Parke und setze das Handy in die Halterung.',
+    'Das dauert etwa eine Minute. Parke und befestige das\u00a0Handy.',
   'vehicleForm.editTitle': 'Fahrzeug bearbeiten',
   'vehicleForm.editSubtitle': 'Kalibrierung und Fahrten bleiben erhalten.',
   'vehicleForm.name': 'Name des Fahrzeugs',
-  'vehicleForm.namePlaceholder': 'z.\u00a0B. Familienauto',
+  'vehicleForm.namePlaceholder': 'z.\u00a0B. Kombi',
   'vehicleForm.nameRequired': 'Gib einen Namen für das Fahrzeug ein.',
   'vehicleForm.nameTooLong': 'Verwende höchstens {maxLength, number} Zeichen.',
   'vehicleForm.driveSide': 'Lenkrad',
@@ -419,19 +420,19 @@ export const de: Catalog = {
   'vehicleForm.discardMessage': 'Sie sind noch nicht gespeichert.',
   'vehicleForm.discard': 'Verwerfen',
   'vehicles.title': 'Fahrzeuge',
-  'vehicles.calibratedOn': 'Kalibriert am {date}',
+  'vehicles.calibratedOn': 'Kalibriert:\u00a0{date}',
   'vehicles.readOnly': 'Ohne Premium nur lesbar',
   'vehicles.edit': 'Ändern',
   'vehicles.recalibrate': 'Kalibrieren',
   'vehicles.delete': 'Löschen',
   'vehicles.actionLabel': '{action}: {name}',
   'vehicles.add': 'Fahrzeug hinzufügen',
-  'vehicles.switchHint': 'Die nächste Fahrt nutzt das gewählte Fahrzeug.',
+  'vehicles.switchHint': 'Die Auswahl gilt für die nächste\u00a0Fahrt.',
   'vehicles.emptyTitle': 'Noch keine Fahrzeuge',
   'vehicles.emptyText':
     'Füge dein Fahrzeug hinzu, um zu messen. Das dauert etwa eine Minute.',
   'vehicles.deleteTitle': '„{name}“ löschen?',
   'vehicles.deleteMessage':
-    '{driveCount, plural, =0 {Es hat keine Fahrten.} one {# Fahrt wird mit gelöscht.} other {# Fahrten werden mit gelöscht.}} Das lässt sich nicht widerrufen.',
+    '{driveCount, plural, =0 {Es hat keine Fahrten.} one {# Fahrt wird auch gelöscht.} other {# Fahrten werden auch gelöscht.}} Das lässt sich nicht widerrufen.',
   'vehicles.deleteConfirm': 'Fahrzeug löschen',
 };

@@ -6,8 +6,9 @@ export const enGB: Catalog = {
   ...enUS,
   'calibration.guidesTitle': 'Mark your bonnet',
   'calibration.guidesDescription':
-    'Drag the line to the edge of your bonnet, then centre the guide on your lane.',
-  'calibration.laneDescription': 'Drag the guide to the centre of your lane.',
+    'Drag the line to the edge of your bonnet, then centre the guide on your lane. Tapping works too.',
+  'calibration.laneDescription':
+    'Drag the guide to the centre of your lane. Tapping works too.',
   'calibration.noHood': 'I can’t see the bonnet',
   'calibration.hoodLine': 'Edge of the bonnet',
   'calibration.laneGuide': 'Centre of your lane',

@@ -59,9 +59,10 @@ export const enUS = {
   'calibration.degrees': '{value, number}°',
   'calibration.guidesTitle': 'Mark your hood',
   'calibration.guidesDescription':
-    'Drag the line to the edge of your hood, then center the guide on your lane.',
+    'Drag the line to the edge of your hood, then center the guide on your lane. Tapping works too.',
   'calibration.laneTitle': 'Mark your lane',
-  'calibration.laneDescription': 'Drag the guide to the center of your lane.',
+  'calibration.laneDescription':
+    'Drag the guide to the center of your lane. Tapping works too.',
   'calibration.noHood': 'I can’t see the hood',
   'calibration.hoodLine': 'Edge of the hood',
   'calibration.hoodLineValue': '{percent} from the bottom',
@@ -150,7 +151,7 @@ export const enUS = {
   'home.switchVehicle': 'Switch vehicle',
   'home.manageVehicles': 'Manage vehicles',
   'home.setUpVehicle': 'Set up your vehicle',
-  'home.setUpVehicleDetails': 'About a minute, while parked',
+  'home.setUpVehicleDetails': 'About a minute, while parked',
   'home.lastDrive': 'Last drive · {date}',
   'home.medianGapOver': 'Median gap over {duration}',
   'home.noDrives': 'No drives yet',
@@ -210,7 +211,7 @@ export const enUS = {
     'Use the publisher’s contact details on Gapline’s page in your app store.',
   'legal.licensesIntro': 'Gapline is built on these open-source projects.',
   'permissions.title': 'Two permissions',
-  'permissions.subtitle': 'Both are used only while the app is open.',
+  'permissions.subtitle': 'Both are used only while the app is open.',
   'permissions.cameraRequiredTitle': 'Camera needed',
   'permissions.cameraRequiredSubtitle':
     'Gapline can’t measure the gap without it.',
@@ -257,11 +258,11 @@ export const enUS = {
   'premium.yearlyBuy': 'Buy for {price} a year',
   'premium.lifetimeBuy': 'Buy once for {price}',
   'premium.weeklyTerms':
-    'Renews every week until you cancel in your store account.',
+    'Renews every week until you cancel in your store account.',
   'premium.monthlyTerms':
-    'Renews every month until you cancel in your store account.',
+    'Renews every month until you cancel in your store account.',
   'premium.yearlyTerms':
-    'Renews every year until you cancel in your store account.',
+    'Renews every year until you cancel in your store account.',
   'premium.lifetimeTerms': 'One payment. Nothing renews.',
   'premium.loadingPrices': 'Loading prices…',
   'premium.unreachableTitle': 'Can’t reach the store',
@@ -301,7 +302,7 @@ export const enUS = {
   'safetyNotice.errorsText':
     'It misses some vehicles, more often in darkness, glare or rain.',
   'safetyNotice.privacyTitle': 'Nothing leaves your phone',
-  'safetyNotice.privacyText': 'No account, no recording, no tracking.',
+  'safetyNotice.privacyText': 'No account, no recording, no tracking.',
   'safetyNotice.accept': 'Accept',
   'settings.title': 'Settings',
   'settings.threshold': 'Following gap',
@@ -348,7 +349,7 @@ export const enUS = {
   'soundPacks.turnSoundOn': 'Turn sound on',
   'soundPacks.footnote':
     'Alerts play even on silent, over your music. Without a voice for your language, the tone plays.',
-  'storageError.title': 'Couldn’t open your data',
+  'storageError.title': 'Couldn’t open your data',
   'storageError.unreadable':
     'Gapline couldn’t read your vehicles, drives and settings. Nothing has been changed or deleted.',
   'storageError.corrupt':
@@ -369,7 +370,7 @@ export const enUS = {
   'summary.coverage': 'Measured reliably',
   'summary.duration': 'Duration',
   'summary.distance': 'Distance',
-  'summary.coverageNote': 'Empty roads and slow traffic count as not measured.',
+  'summary.coverageNote': 'Empty roads and slow traffic count as not measured.',
   'summary.awayTitle': 'Stopped automatically',
   'summary.awayDetails':
     'Gapline was in the background for more than {minutes} minutes, so the drive was saved.',

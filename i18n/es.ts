@@ -3,15 +3,15 @@ import type {Catalog} from './en-US';
 /** Machine-translated. Addresses the driver as "tú". */
 export const es: Catalog = {
   'charts.notEnoughData': 'Datos insuficientes',
-  'charts.spokenMedianGap': 'Intervalo mediano: {gap}',
+  'charts.spokenMedianGap': 'Mediana del intervalo: {gap}',
   'charts.threshold': 'Tus {gap}',
   'charts.openEndedGap': '{gap}+',
   'charts.histogramSummary':
     'Proporción del tiempo medido en cada intervalo. {bins}',
   'charts.binShare': 'De {from} a {to}: {percent}.',
   'charts.lastBinShare': '{from} o más: {percent}.',
-  'charts.weeklySummary': 'Intervalo mediano por semana. {points}',
-  'charts.monthlySummary': 'Intervalo mediano por mes. {points}',
+  'charts.weeklySummary': 'Mediana del intervalo por semana. {points}',
+  'charts.monthlySummary': 'Mediana del intervalo por mes. {points}',
   'charts.week': 'Semana del {date}',
   'charts.pointGap': '{period}: {gap}.',
   'charts.pointWithoutGap': '{period}: sin datos.',
@@ -24,8 +24,8 @@ export const es: Catalog = {
   'common.retry': 'Reintentar',
   'common.openSettings': 'Abrir Ajustes',
   'common.lockedLabel': '{label}, requiere Premium',
-  'common.leftHandDrive': 'Volante a la izquierda',
-  'common.rightHandDrive': 'Volante a la derecha',
+  'common.leftHandDrive': 'Volante a la\u00a0izquierda',
+  'common.rightHandDrive': 'Volante a la\u00a0derecha',
   'common.driveDeleted': 'Viaje eliminado',
   'common.undo': 'Deshacer',
   'common.saveFailed':
@@ -63,9 +63,10 @@ export const es: Catalog = {
   'calibration.degrees': '{value, number}°',
   'calibration.guidesTitle': 'Marca el capó',
   'calibration.guidesDescription':
-    'Lleva la línea al borde del capó y centra la guía en tu carril.',
+    'Lleva la línea al borde del capó y centra la guía en tu carril. También puedes tocar.',
   'calibration.laneTitle': 'Marca tu carril',
-  'calibration.laneDescription': 'Lleva la guía al centro de tu carril.',
+  'calibration.laneDescription':
+    'Lleva la guía al centro de tu carril. También puedes tocar.',
   'calibration.noHood': 'No veo el capó',
   'calibration.hoodLine': 'Borde del capó',
   'calibration.hoodLineValue': '{percent} desde abajo',
@@ -89,7 +90,7 @@ export const es: Catalog = {
     'Calibración de {vehicleName} lista para tu próximo viaje.',
   'calibration.cameraPermissionTitle': 'Sin acceso a la cámara',
   'calibration.cameraPermissionDescription':
-    'Gapline la necesita para ver la carretera. No se graba nada.',
+    'Gapline la necesita para ver la carretera. No se graba\u00a0nada.',
   'calibration.allowCamera': 'Permitir cámara',
   'calibration.cameraFailureTitle': 'Cámara detenida',
   'calibration.cameraFailureDescription':
@@ -136,7 +137,7 @@ export const es: Catalog = {
   'drive.soundOn': 'Sonido activado',
   'history.title': 'Historial',
   'history.empty': 'Aún no hay viajes: toca Empezar en Inicio.',
-  'history.medianGap': 'Intervalo mediano',
+  'history.medianGap': 'Mediana del intervalo',
   'history.trendPeriod': 'Periodo de la tendencia',
   'history.weekly': 'Semana',
   'history.monthly': 'Mes',
@@ -153,10 +154,10 @@ export const es: Catalog = {
   'home.vehicleLearning': '{driveSide} · Aprendiendo',
   'home.switchVehicle': 'Cambiar de vehículo',
   'home.manageVehicles': 'Gestionar vehículos',
-  'home.setUpVehicle': 'Configura tu vehículo',
+  'home.setUpVehicle': 'Añade tu vehículo',
   'home.setUpVehicleDetails': 'Un minuto, estacionado',
   'home.lastDrive': 'Último viaje · {date}',
-  'home.medianGapOver': 'Intervalo mediano en {duration}',
+  'home.medianGapOver': 'Mediana en {duration}',
   'home.noDrives': 'Aún no hay viajes',
   'home.noDrivesDetails':
     'Coloca el teléfono mirando a la carretera y toca Empezar.',
@@ -173,7 +174,7 @@ export const es: Catalog = {
   'legal.safety': 'Aviso de seguridad',
   'legal.terms': 'Términos de uso',
   'legal.privacy': 'Política de privacidad',
-  'legal.licenses': 'Licencias de código abierto',
+  'legal.licenses': 'Licencias de código\u00a0abierto',
   'legal.termsAidTitle': 'Qué es Gapline',
   'legal.termsAidText':
     'Gapline es una ayuda a la atención, no un sistema anticolisión. Sus cifras y alertas son estimaciones. Puede equivocarse, no detecta todos los vehículos y nunca frena ni gira el volante.',
@@ -226,7 +227,7 @@ export const es: Catalog = {
   'permissions.cameraBlocked': 'Bloqueada',
   'permissions.cameraBlockedHelp':
     'Para empezar un viaje, permite la cámara en los Ajustes del teléfono.',
-  'permissions.locationTitle': 'Ubicación, solo para la velocidad',
+  'permissions.locationTitle': 'Ubicación (velocidad)',
   'permissions.locationText':
     'Convierte la distancia en segundos. Tu posición nunca se guarda. Sin ella verás Cerca, Medio o Lejos.',
   'permissions.locationDenied': 'No permitida',
@@ -246,9 +247,9 @@ export const es: Catalog = {
   'premium.addVehicleSubtitle':
     'Un segundo vehículo requiere Premium. Medir en directo siempre es gratis.',
   'premium.historyBenefit': 'Historial ilimitado',
-  'premium.trendsBenefit': 'Tendencias por semana y por mes',
+  'premium.trendsBenefit': 'Tendencia semanal y mensual',
   'premium.vehiclesBenefit': 'Varios vehículos',
-  'premium.soundsBenefit': 'Alertas de voz y más sonidos',
+  'premium.soundsBenefit': 'Alertas de voz y más\u00a0sonidos',
   'premium.plans': 'Planes',
   'premium.weekly': 'Semanal',
   'premium.monthly': 'Mensual',
@@ -339,7 +340,7 @@ export const es: Catalog = {
   'soundPacks.title': 'Pack de sonidos',
   'soundPacks.tones': 'Tonos',
   'soundPacks.classic': 'Clásico',
-  'soundPacks.chime': 'Campanas',
+  'soundPacks.chime': 'Carillón',
   'soundPacks.marimba': 'Marimba',
   'soundPacks.sonar': 'Sonar',
   'soundPacks.classicDetail': 'Pitidos claros y regulares',
@@ -369,7 +370,7 @@ export const es: Catalog = {
   'storageError.skipConfirm': 'Continuar',
   'summary.title': 'Resumen del viaje',
   'summary.subtitle': '{date} · {vehicle}',
-  'summary.medianGap': 'Intervalo mediano',
+  'summary.medianGap': 'Mediana del intervalo',
   'summary.notEnoughDataDetails':
     'Para medir el intervalo hace falta un vehículo delante, velocidad conocida y tráfico en marcha.',
   'summary.belowThreshold': 'Menos de {gap}',
@@ -400,7 +401,7 @@ export const es: Catalog = {
   'units.metric': 'km/h y m',
   'units.imperial': 'mph y ft',
   'units.automaticDetail': 'Según tu región: {units}',
-  'units.footnote': 'El intervalo siempre se muestra en segundos.',
+  'units.footnote': 'El intervalo siempre se muestra en\u00a0segundos.',
   'vehicleForm.addTitle': 'Tu vehículo',
   'vehicleForm.addSubtitle':
     'Configurarlo lleva un minuto. Estaciona y pon el teléfono en su soporte.',

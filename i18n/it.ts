@@ -24,8 +24,8 @@ export const it: Catalog = {
   'common.retry': 'Riprova',
   'common.openSettings': 'Apri Impostazioni',
   'common.lockedLabel': '{label}, richiede Premium',
-  'common.leftHandDrive': 'Guida a sinistra',
-  'common.rightHandDrive': 'Guida a destra',
+  'common.leftHandDrive': 'Guida a\u00a0sinistra',
+  'common.rightHandDrive': 'Guida a\u00a0destra',
   'common.driveDeleted': 'Viaggio eliminato',
   'common.undo': 'Annulla',
   'common.saveFailed':
@@ -63,9 +63,10 @@ export const it: Catalog = {
   'calibration.degrees': '{value, number}°',
   'calibration.guidesTitle': 'Segna il cofano',
   'calibration.guidesDescription':
-    'Trascina la linea sul bordo del cofano, poi centra la guida sulla corsia.',
+    'Trascina la linea sul bordo del cofano, poi centra la guida sulla corsia. Puoi anche toccare.',
   'calibration.laneTitle': 'Segna la corsia',
-  'calibration.laneDescription': 'Trascina la guida al centro della corsia.',
+  'calibration.laneDescription':
+    'Trascina la guida al centro della corsia. Puoi anche toccare.',
   'calibration.noHood': 'Non vedo il cofano',
   'calibration.hoodLine': 'Bordo del cofano',
   'calibration.hoodLineValue': '{percent} dal basso',
@@ -83,7 +84,7 @@ export const it: Catalog = {
   'calibration.needsLocation':
     'Per leggere la velocità serve la posizione esatta.',
   'calibration.allowLocation': 'Consenti posizione',
-  'calibration.finishLater': 'Finisci al primo viaggio',
+  'calibration.finishLater': 'Finisci più tardi',
   'calibration.learnedTitle': 'Tutto pronto',
   'calibration.learnedDescription':
     '{vehicleName}: calibrazione pronta per il prossimo viaggio.',
@@ -184,7 +185,7 @@ export const it: Catalog = {
     'Lo store addebita il prezzo mostrato alla conferma. L’abbonamento si rinnova ogni settimana, mese o anno finché non lo disdici nell’account dello store, almeno 24 ore prima del rinnovo. Eliminare l’app non lo disdice. Il piano A vita è un pagamento unico. I rimborsi sono gestiti dallo store.',
   'legal.termsLapseTitle': 'Quando Premium termina',
   'legal.termsLapseText':
-    'La misura in tempo reale resta gratuita e nulla viene eliminato. I viaggi meno recenti vengono bloccati, i veicoli in più passano in sola lettura e gli avvisi tornano al tono predefinito.',
+    'La misura dal vivo resta gratuita e nulla viene eliminato. I viaggi meno recenti vengono bloccati, i veicoli in più passano in sola lettura e gli avvisi tornano al tono predefinito.',
   'legal.termsWarrantyTitle': 'Nessuna garanzia',
   'legal.termsWarrantyText':
     'Gapline è fornita così com’è. Nei limiti consentiti dalla legge, l’editore non risponde di perdite o danni dovuti all’affidamento sull’app. Ciò non limita i tuoi diritti di consumatore. Valgono anche i termini di licenza standard dello store.',
@@ -224,7 +225,7 @@ export const it: Catalog = {
   'permissions.cameraBlocked': 'Bloccata',
   'permissions.cameraBlockedHelp':
     'Per avviare un viaggio, consenti la fotocamera nelle Impostazioni del telefono.',
-  'permissions.locationTitle': 'Posizione, solo per la velocità',
+  'permissions.locationTitle': 'Posizione (velocità)',
   'permissions.locationText':
     'Converte la distanza in secondi. La posizione non viene mai salvata. Senza, vedi Vicino, Medio o Lontano.',
   'permissions.locationDenied': 'Non consentita',
@@ -240,13 +241,13 @@ export const it: Catalog = {
   'permissions.continueWithoutSpeed': 'Continua senza velocità',
   'permissions.notNow': 'Non ora',
   'premium.title': 'Gapline Premium',
-  'premium.subtitle': 'La misura in tempo reale è sempre gratis.',
+  'premium.subtitle': 'La misura dal vivo è sempre gratis.',
   'premium.addVehicleSubtitle':
-    'Un secondo veicolo richiede Premium. La misura in tempo reale è sempre gratis.',
+    'Un secondo veicolo richiede Premium. La misura dal vivo è sempre gratis.',
   'premium.historyBenefit': 'Cronologia illimitata',
-  'premium.trendsBenefit': 'Andamenti settimanali e mensili',
+  'premium.trendsBenefit': 'Andamenti settimanali e\u00a0mensili',
   'premium.vehiclesBenefit': 'Più veicoli',
-  'premium.soundsBenefit': 'Avvisi vocali e set di suoni',
+  'premium.soundsBenefit': 'Avvisi vocali e set di\u00a0suoni',
   'premium.plans': 'Piani',
   'premium.weekly': 'Settimanale',
   'premium.monthly': 'Mensile',
@@ -285,7 +286,7 @@ export const it: Catalog = {
     'L’acquisto è in attesa di approvazione o pagamento. Premium si attiva appena lo store lo conferma.',
   'premium.alreadyOwned':
     'Hai già Premium, quindi non c’è stato un nuovo addebito.',
-  'premium.restored': 'Acquisto ripristinato. Premium è attivo.',
+  'premium.restored': 'Acquisto ripristinato. Premium è\u00a0attivo.',
   'premium.nothingToRestore':
     'Nulla da ripristinare. Questo account non ha acquisti Gapline attivi.',
   'premium.storeUnreachable':
@@ -338,7 +339,7 @@ export const it: Catalog = {
   'soundPacks.title': 'Set di suoni',
   'soundPacks.tones': 'Toni',
   'soundPacks.classic': 'Classico',
-  'soundPacks.chime': 'Campanelle',
+  'soundPacks.chime': 'Carillon',
   'soundPacks.marimba': 'Marimba',
   'soundPacks.sonar': 'Sonar',
   'soundPacks.classicDetail': 'Bip chiari e regolari',
@@ -419,7 +420,7 @@ export const it: Catalog = {
   'vehicleForm.discard': 'Scarta',
   'vehicles.title': 'Veicoli',
   'vehicles.calibratedOn': 'Calibrato: {date}',
-  'vehicles.readOnly': 'Sola lettura senza Premium',
+  'vehicles.readOnly': 'Sola lettura senza\u00a0Premium',
   'vehicles.edit': 'Modifica',
   'vehicles.recalibrate': 'Ricalibra',
   'vehicles.delete': 'Elimina',

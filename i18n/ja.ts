@@ -43,7 +43,7 @@ export const ja: Catalog = {
   'format.yesterday': '昨日',
   'format.dayAndTime': '{day} {time}',
   'about.title': 'このアプリについて',
-  'about.tagline': '前の車との車間時間を、スマホで計測。',
+  'about.tagline': '前の車との車間をスマホで計測',
   'about.version': 'バージョン {version}',
   'calibration.stepCount': 'ステップ {stepNumber}/{stepCount}',
   'calibration.levelTitle': 'スマホを水平に',
@@ -61,9 +61,10 @@ export const ja: Catalog = {
   'calibration.degrees': '{value, number}°',
   'calibration.guidesTitle': 'ボンネット位置',
   'calibration.guidesDescription':
-    '線をボンネットの端に、ガイドを車線の中央に合わせてください。',
+    '線をボンネットの端に、ガイドを車線中央に合わせます。タップでも指定できます。',
   'calibration.laneTitle': '車線の位置',
-  'calibration.laneDescription': 'ガイドを車線の中央に合わせてください。',
+  'calibration.laneDescription':
+    'ガイドを車線の中央に合わせてください。タップでも指定できます。',
   'calibration.noHood': 'ボンネットが映らない',
   'calibration.hoodLine': 'ボンネットの端',
   'calibration.hoodLineValue': '下から{percent}',
@@ -132,8 +133,7 @@ export const ja: Catalog = {
   'drive.soundOff': '音はオフ',
   'drive.soundOn': '音はオン',
   'history.title': '履歴',
-  'history.empty':
-    '走行はまだありません。ホームで「開始」をタップしてください。',
+  'history.empty': '走行はまだありません。\nホームで「開始」をタップ。',
   'history.medianGap': '車間の中央値',
   'history.trendPeriod': '推移の期間',
   'history.weekly': '週別',
@@ -147,17 +147,17 @@ export const ja: Catalog = {
   'history.deleteLocked': '走行を削除：{date}',
   'home.sound': '警告音',
   'home.soundOff': '音はオフです。警告は表示のみです。',
-  'home.vehicleDetails': '{driveSide}・{date}に調整',
+  'home.vehicleDetails': '{driveSide}・{date}調整',
   'home.vehicleLearning': '{driveSide}・学習中',
   'home.switchVehicle': '車両を切り替え',
   'home.manageVehicles': '車両を管理',
   'home.setUpVehicle': '車両を設定',
   'home.setUpVehicleDetails': '駐車中に約1分で完了',
   'home.lastDrive': '前回の走行・{date}',
-  'home.medianGapOver': '{duration}の車間時間の中央値',
+  'home.medianGapOver': '車間の中央値（{duration}）',
   'home.noDrives': '走行はまだありません',
   'home.noDrivesDetails':
-    'スマホを道路に向けて固定し、「開始」をタップしてください。',
+    'スマホを道路に向けて固定し、\n「開始」をタップします。',
   'home.history': '履歴',
   'home.driveCount': '{count, plural, other {#件}}',
   'home.settings': '設定',
@@ -171,7 +171,7 @@ export const ja: Catalog = {
   'legal.safety': '安全上の注意',
   'legal.terms': '利用規約',
   'legal.privacy': 'プライバシーポリシー',
-  'legal.licenses': 'オープンソースライセンス',
+  'legal.licenses': 'ライセンス情報',
   'legal.termsAidTitle': 'Gaplineについて',
   'legal.termsAidText':
     'Gaplineは注意を促す補助ツールであり、衝突回避システムではありません。数値と警告は推定です。誤ることや車両を見落とすことがあり、ブレーキやハンドルの操作は一切行いません。',
@@ -183,7 +183,7 @@ export const ja: Catalog = {
     '購入の確定時に、表示された料金がアプリストアから請求されます。定期購入は、更新の24時間前までにストアのアカウントで解約しない限り、毎週、毎月または毎年更新されます。アプリを削除しても解約されません。買い切りは1回限りのお支払いです。返金はアプリストアが対応します。',
   'legal.termsLapseTitle': 'Premiumの終了後',
   'legal.termsLapseText':
-    'リアルタイム計測は無料のままで、データは削除されません。古い走行はロックされ、追加の車両は閲覧のみとなり、警告は標準の音に戻ります。',
+    'リアルタイム計測は無料のままで、データは残ります。古い走行はロックされ、追加の車両は閲覧のみとなり、警告は標準の音に戻ります。',
   'legal.termsWarrantyTitle': '保証の否認',
   'legal.termsWarrantyText':
     'Gaplineは現状のまま提供されます。法令で認められる範囲で、提供者は本アプリへの依存による損失や損害について責任を負いません。これは消費者としての権利を制限するものではありません。アプリストアの標準ライセンス条項も適用されます。',
@@ -195,7 +195,7 @@ export const ja: Catalog = {
     '映像は設定中と走行中にメモリ上で解析され、その後破棄されます。録画は一切しません。マイクや写真は使用しません。',
   'legal.privacyLocationTitle': '位置情報とモーション',
   'legal.privacyLocationText':
-    '位置情報は、アプリを開いている間、速度の取得にのみ使用します。現在地は直ちに破棄され、保存されません。位置情報なしでも利用できます。モーションセンサーは、スマホの傾きと回転の検知に使用します。',
+    '位置情報は、アプリを開いている間、速度の取得にのみ使用します。現在地は直ちに破棄され、保存されません。位置情報なしでも利用できます。モーションセンサーは、傾きと回転の検知に使います。',
   'legal.privacyStorageTitle': '保存される情報',
   'legal.privacyStorageText':
     '設定、車両とその調整値、経路を含まない各走行の概要、Premiumの利用状況です。これらはクラウドバックアップの対象外で、Androidでは新しい端末への移行の対象にもなりません。',
@@ -210,19 +210,19 @@ export const ja: Catalog = {
     '走行と車両はアプリ内で削除できます。アプリを削除すると、すべてのデータが消去されます。定期購入は解約されないため、ストアのアカウントで管理してください。',
   'legal.privacyContactTitle': 'お問い合わせ',
   'legal.privacyContactText':
-    'アプリストアのGaplineのページにある提供者の連絡先をご利用ください。',
+    'アプリストアのGaplineのページに記載の連絡先をご利用ください。',
   'legal.licensesIntro':
     'Gaplineは以下のオープンソースプロジェクトを利用しています。',
   'permissions.title': '2つのアクセス許可',
-  'permissions.subtitle': 'アプリを開いている間だけ使用します。',
+  'permissions.subtitle': 'アプリの使用中のみ利用します。',
   'permissions.cameraRequiredTitle': 'カメラが必要です',
-  'permissions.cameraRequiredSubtitle': 'カメラなしでは車間を計測できません。',
+  'permissions.cameraRequiredSubtitle': '車間の計測にはカメラを使います。',
   'permissions.cameraTitle': 'カメラ',
   'permissions.cameraText':
     '前の車との車間を計測します。映像はメモリ上で解析し、保存しません。',
   'permissions.cameraBlocked': 'ブロック中',
   'permissions.cameraBlockedHelp':
-    '走行を開始するには、端末の設定でカメラを許可してください。',
+    '走行するには、端末の設定でカメラを許可してください。',
   'permissions.locationTitle': '位置情報（速度のみ）',
   'permissions.locationText':
     '距離を秒に換算します。現在地は保存しません。許可しない場合は「近い」「中間」「遠い」で表示します。',
@@ -243,9 +243,9 @@ export const ja: Catalog = {
   'premium.addVehicleSubtitle':
     '2台目の車両にはPremiumが必要です。リアルタイム計測はずっと無料です。',
   'premium.historyBenefit': '無制限の履歴',
-  'premium.trendsBenefit': '週別・月別のすべての推移',
+  'premium.trendsBenefit': '週別・月別の全推移',
   'premium.vehiclesBenefit': '複数の車両',
-  'premium.soundsBenefit': '音声警告とサウンドパック',
+  'premium.soundsBenefit': '音声警告と追加サウンド',
   'premium.plans': 'プラン',
   'premium.weekly': '週額',
   'premium.monthly': '月額',
@@ -293,20 +293,20 @@ export const ja: Catalog = {
   'premium.paidUntil': '有効期限',
   'premium.setUpVehicle': '車両を設定',
   'safetyNotice.title': '注意の補助であり\n衝突は防げません',
-  'safetyNotice.drivingTitle': '運転するのはあなたです',
+  'safetyNotice.drivingTitle': '運転の主役はあなた',
   'safetyNotice.drivingText':
     'ブレーキやハンドルは操作しません。常に前方を見てください。',
   'safetyNotice.errorsTitle': '誤ることがあります',
   'safetyNotice.errorsText':
-    '車両を見落とすことがあります。暗所、逆光、雨では特に増えます。',
+    '車両を見落とすことがあり、暗所、逆光、雨では増えます。',
   'safetyNotice.privacyTitle': 'データは端末の外に出ません',
   'safetyNotice.privacyText': 'アカウント、録画、追跡なし。',
   'safetyNotice.accept': '同意する',
   'settings.title': '設定',
-  'settings.threshold': '目標の車間時間',
-  'settings.thresholdDetail': '{threshold}未満で黄、{shortGap}未満で赤',
+  'settings.threshold': '目標の車間',
+  'settings.thresholdDetail': '{threshold}未満で黄色\n{shortGap}未満で赤色',
   'settings.colorBlindThresholdDetail':
-    '{threshold}未満でオレンジ、{shortGap}未満でマゼンタ',
+    '{threshold}未満でオレンジ\n{shortGap}未満でマゼンタ',
   'settings.decreaseThreshold': '車間時間を短くする',
   'settings.increaseThreshold': '車間時間を長くする',
   'settings.alerts': '警告',
@@ -334,7 +334,7 @@ export const ja: Catalog = {
   'soundPacks.chime': 'チャイム',
   'soundPacks.marimba': 'マリンバ',
   'soundPacks.sonar': 'ソナー',
-  'soundPacks.classicDetail': 'はっきりした電子音',
+  'soundPacks.classicDetail': '明瞭な電子音',
   'soundPacks.chimeDetail': '明るいベルの音',
   'soundPacks.marimbaDetail': '温かい木の音色',
   'soundPacks.sonarDetail': '反響するピン音',
@@ -346,8 +346,8 @@ export const ja: Catalog = {
   'soundPacks.soundOff': '音はオフです。再生されません。',
   'soundPacks.turnSoundOn': '音をオンにする',
   'soundPacks.footnote':
-    '警告は消音モードでも、音楽に重ねて鳴ります。日本語の音声がない場合は警告音が鳴ります。',
-  'storageError.title': 'データを開けません',
+    '警告は消音モードでも、音楽に重ねて鳴ります。日本語の音声がなければ警告音です。',
+  'storageError.title': '読み込みエラー',
   'storageError.unreadable':
     '車両、走行、設定を読み込めませんでした。データは変更も削除もされていません。',
   'storageError.corrupt':
@@ -373,7 +373,7 @@ export const ja: Catalog = {
   'summary.awayTitle': '自動で終了しました',
   'summary.awayDetails':
     'バックグラウンドの状態が{minutes}分を超えたため、走行を保存しました。',
-  'summary.interruptedTitle': '走行が中断されました',
+  'summary.interruptedTitle': '走行の中断',
   'summary.interruptedDetails':
     '「終了」をタップする前にGaplineが閉じました。その時点までの走行を保存しました。',
   'summary.cameraErrorTitle': 'カメラが停止しました',
@@ -382,7 +382,7 @@ export const ja: Catalog = {
   'summary.modelErrorTitle': '車両検出が停止しました',
   'summary.modelErrorDetails':
     'その時点までの走行を保存しました。次の走行の前にGaplineを再起動してください。',
-  'summary.movedTitle': 'スマホがずれました',
+  'summary.movedTitle': 'スマホのずれを検知',
   'summary.movedDetails': '距離を正確に保つため、駐車中に再調整してください。',
   'summary.recalibrate': '再調整',
   'summary.deleteDrive': '走行を削除',
@@ -391,10 +391,10 @@ export const ja: Catalog = {
   'units.metric': 'km/h・m',
   'units.imperial': 'mph・ft',
   'units.automaticDetail': '地域の設定：{units}',
-  'units.footnote': '車間時間は常に秒で表示します。',
+  'units.footnote': '車間は常に秒単位です。',
   'vehicleForm.addTitle': '車両を設定',
   'vehicleForm.addSubtitle':
-    '約1分で完了します。駐車して、スマホをホルダーに固定してください。',
+    '約1分で完了します。駐車してスマホを固定してください。',
   'vehicleForm.editTitle': '車両を編集',
   'vehicleForm.editSubtitle': '調整値と走行はそのまま残ります。',
   'vehicleForm.name': '車両名',
@@ -410,7 +410,7 @@ export const ja: Catalog = {
   'vehicleForm.discardMessage': '変更はまだ保存されていません。',
   'vehicleForm.discard': '破棄',
   'vehicles.title': '車両',
-  'vehicles.calibratedOn': '{date}に調整',
+  'vehicles.calibratedOn': '{date}調整',
   'vehicles.readOnly': 'Premiumなしでは閲覧のみ',
   'vehicles.edit': '編集',
   'vehicles.recalibrate': '再調整',
@@ -419,7 +419,7 @@ export const ja: Catalog = {
   'vehicles.add': '車両を追加',
   'vehicles.switchHint': '次の走行では選択中の車両を使います。',
   'vehicles.emptyTitle': '車両はまだありません',
-  'vehicles.emptyText': '車両を追加すると計測を始められます。設定は約1分です。',
+  'vehicles.emptyText': '車両を追加すると計測できます。\n設定は約1分です。',
   'vehicles.deleteTitle': '「{name}」を削除しますか？',
   'vehicles.deleteMessage':
     '{driveCount, plural, =0 {走行の記録はありません。} other {#件の走行も削除されます。}}この操作は取り消せません。',

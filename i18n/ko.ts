@@ -48,7 +48,7 @@ export const ko: Catalog = {
   'calibration.stepCount': '{stepNumber}/{stepCount}단계',
   'calibration.levelTitle': '수평 맞추기',
   'calibration.levelDescription':
-    '평지에 주차한 뒤, 선이 띠 안에서 수평이 될 때까지 휴대폰을 돌리세요.',
+    '평지에 주차하고, 선이 띠 안에서 수평이 되게 휴대폰을 돌리세요.',
   'calibration.startingCamera': '카메라 시작 중…',
   'calibration.turnLeft': '왼쪽으로 돌리기',
   'calibration.turnRight': '오른쪽으로 돌리기',
@@ -61,9 +61,10 @@ export const ko: Catalog = {
   'calibration.degrees': '{value, number}°',
   'calibration.guidesTitle': '보닛 표시',
   'calibration.guidesDescription':
-    '선을 보닛 끝에 맞추고, 안내선을 차로 중앙에 맞추세요.',
+    '선을 보닛 끝에 맞추고, 안내선을 차로 중앙에 맞추세요. 탭해도 됩니다.',
   'calibration.laneTitle': '차로 표시',
-  'calibration.laneDescription': '안내선을 차로 중앙에 맞추세요.',
+  'calibration.laneDescription':
+    '안내선을 차로 중앙에 맞추세요. 탭해도 됩니다.',
   'calibration.noHood': '보닛이 안 보임',
   'calibration.hoodLine': '보닛 끝',
   'calibration.hoodLineValue': '아래에서 {percent}',
@@ -187,7 +188,7 @@ export const ko: Catalog = {
     'Gapline은 있는 그대로 제공됩니다. 법이 허용하는 범위에서 제공자는 앱에 의존하여 생긴 손실이나 손해에 책임을 지지 않습니다. 이는 소비자의 권리를 제한하지 않습니다. 앱 스토어의 표준 라이선스 약관도 적용됩니다.',
   'legal.privacyLocalTitle': '모든 데이터는 휴대폰 안에',
   'legal.privacyLocalText':
-    'Gapline에는 계정, 클라우드, 분석, 광고, 추적기가 없습니다. 사용자에 관한 데이터를 수집하거나 전송하지 않습니다.',
+    'Gapline에는 계정, 클라우드, 분석, 광고, 추적기가 없습니다. 사용자 데이터를 수집하거나 전송하지 않습니다.',
   'legal.privacyCameraTitle': '카메라',
   'legal.privacyCameraText':
     '영상은 설정 및 주행 중 메모리에서 분석된 뒤 폐기됩니다. 녹화는 하지 않습니다. 마이크나 사진은 사용하지 않습니다.',
@@ -285,7 +286,7 @@ export const ko: Catalog = {
   'premium.storeUnreachable':
     '스토어에 연결할 수 없습니다. 연결을 확인하고 다시 시도하세요.',
   'premium.ended':
-    'Premium이 만료되었거나 환불되었습니다. 주행과 차량은 그대로 보관됩니다.',
+    'Premium이 만료되었거나 환불되었습니다. 주행과 차량은 보관됩니다.',
   'premium.unlockedTitle': 'Premium 이용 중',
   'premium.unlockedSubtitle': 'Gapline을 응원해 주셔서 감사합니다.',
   'premium.currentPlan': '내 요금제',
@@ -368,7 +369,7 @@ export const ko: Catalog = {
   'summary.coverage': '정밀 측정',
   'summary.duration': '주행 시간',
   'summary.distance': '주행 거리',
-  'summary.coverageNote': '앞차가 없거나 서행한 시간은 미측정으로 계산합니다.',
+  'summary.coverageNote': '앞차가 없거나 서행한 시간은 미측정입니다.',
   'summary.awayTitle': '자동으로 종료됨',
   'summary.awayDetails':
     'Gapline이 {minutes}분 넘게 백그라운드에 있어 주행을 저장했습니다.',

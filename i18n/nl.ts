@@ -59,12 +59,12 @@ export const nl: Catalog = {
   'calibration.holdSteady':
     'Houd {seconds, plural, one {#\u00a0seconde} other {#\u00a0seconden}} stil.',
   'calibration.degrees': '{value, number}°',
-  'calibration.guidesTitle': 'Markeer de motorkap',
+  'calibration.guidesTitle': 'Motorkap instellen',
   'calibration.guidesDescription':
-    'Sleep de lijn naar de rand van de motorkap en de hulplijn naar het midden van je rijstrook.',
-  'calibration.laneTitle': 'Markeer je rijstrook',
+    'Sleep de lijn naar de rand van de motorkap en de hulplijn naar het midden van je rijstrook. Tikken kan ook.',
+  'calibration.laneTitle': 'Rijstrook instellen',
   'calibration.laneDescription':
-    'Sleep de hulplijn naar het midden van je rijstrook.',
+    'Sleep de hulplijn naar het midden van je rijstrook. Tikken kan ook.',
   'calibration.noHood': 'Ik zie geen motorkap',
   'calibration.hoodLine': 'Rand van de motorkap',
   'calibration.hoodLineValue': '{percent} vanaf onder',
@@ -75,7 +75,7 @@ export const nl: Catalog = {
   'calibration.learnDescription':
     'Gapline leert de hoogte van de camera in {seconds, plural, one {#\u00a0seconde} other {#\u00a0seconden}} boven {speed}. Je hoeft niets aan te raken.',
   'calibration.secondsLeft':
-    '{seconds, plural, one {seconde te gaan} other {seconden te gaan}}',
+    '{seconds, plural, one {seconde over} other {seconden over}}',
   'calibration.learning': 'Aan het leren',
   'calibration.needsSpeed': 'Wacht op snelheid boven {speed}',
   'calibration.needsVehicles': 'Wacht op voorliggers',
@@ -172,7 +172,7 @@ export const nl: Catalog = {
   'legal.safety': 'Over veiligheid',
   'legal.terms': 'Voorwaarden',
   'legal.privacy': 'Privacybeleid',
-  'legal.licenses': 'Opensourcelicenties',
+  'legal.licenses': 'Opensource\u00adlicenties',
   'legal.termsAidTitle': 'Wat Gapline is',
   'legal.termsAidText':
     'Gapline helpt je opletten en is geen systeem dat botsingen voorkomt. De getallen en meldingen zijn schattingen. De app kan zich vergissen, mist sommige voertuigen en remt of stuurt nooit.',
@@ -181,7 +181,7 @@ export const nl: Catalog = {
     'Je bent zelf verantwoordelijk voor veilig rijden en het naleven van de lokale wet, ook de regels voor telefoonhouders. Stel de app in terwijl je geparkeerd staat en raak de telefoon niet aan tijdens het rijden.',
   'legal.termsSubscriptionTitle': 'Abonnement op Premium',
   'legal.termsSubscriptionText':
-    'Je appstore rekent bij bevestiging de getoonde prijs af. Een abonnement wordt elke week, elke maand of elk jaar verlengd tot je het opzegt in je store-account, minstens 24 uur voor de verlenging. De app verwijderen zegt het niet op. Levenslang is één betaling. Terugbetalingen lopen via je appstore.',
+    'Je appstore rekent bij bevestiging de getoonde prijs af. Een abonnement wordt elke week, elke maand of elk jaar verlengd tot je het opzegt in je store-account, minstens 24 uur voor de verlenging. De app verwijderen zegt het niet op. Het plan Altijd is één betaling. Terugbetalingen lopen via je appstore.',
   'legal.termsLapseTitle': 'Als Premium stopt',
   'legal.termsLapseText':
     'Live meten blijft gratis en er wordt niets verwijderd. Oudere ritten worden vergrendeld, extra voertuigen worden alleen-lezen en meldingen krijgen weer de standaardtoon.',
@@ -196,7 +196,7 @@ export const nl: Catalog = {
     'Beelden worden tijdens het instellen en rijden in het geheugen geanalyseerd en daarna gewist. Er wordt niets opgenomen. Gapline gebruikt de microfoon en je foto’s niet.',
   'legal.privacyLocationTitle': 'Locatie en beweging',
   'legal.privacyLocationText':
-    'Locatie wordt alleen gebruikt voor je snelheid, terwijl de app open is. Je positie wordt direct gewist en nooit opgeslagen. Je kunt de app zonder locatie gebruiken. Bewegingssensoren geven aan hoe de telefoon helt en draait.',
+    'Locatie wordt alleen gebruikt voor je snelheid, terwijl de app open is. Je positie wordt direct gewist en nooit opgeslagen. Je kunt de app zonder locatie gebruiken. Bewegings\u00adsensoren geven aan hoe de telefoon helt en draait.',
   'legal.privacyStorageTitle': 'Wat wordt opgeslagen',
   'legal.privacyStorageText':
     'Je instellingen, je voertuigen met hun kalibratie, een overzicht van elke rit zonder de route en je Premium-status. Ze blijven buiten cloudback-ups, en op Android ook buiten de overdracht naar een nieuwe telefoon.',
@@ -215,7 +215,7 @@ export const nl: Catalog = {
   'legal.licensesIntro':
     'Gapline is gebouwd op deze projecten met open broncode.',
   'permissions.title': 'Twee keer toegang',
-  'permissions.subtitle': 'Alleen gebruikt terwijl de app open is.',
+  'permissions.subtitle': 'Alleen gebruikt als de app open\u00a0is.',
   'permissions.cameraRequiredTitle': 'Camera nodig',
   'permissions.cameraRequiredSubtitle':
     'Zonder camera kan Gapline de volgtijd niet meten.',
@@ -225,7 +225,7 @@ export const nl: Catalog = {
   'permissions.cameraBlocked': 'Geblokkeerd',
   'permissions.cameraBlockedHelp':
     'Sta de camera toe in de Instellingen van je telefoon om een rit te starten.',
-  'permissions.locationTitle': 'Locatie, alleen voor snelheid',
+  'permissions.locationTitle': 'Locatie, voor snelheid',
   'permissions.locationText':
     'Zet afstand om in seconden. Je positie wordt nooit opgeslagen. Zonder locatie zie je Dichtbij, Matig of Ruim.',
   'permissions.locationDenied': 'Niet toegestaan',
@@ -252,7 +252,7 @@ export const nl: Catalog = {
   'premium.weekly': 'Wekelijks',
   'premium.monthly': 'Maandelijks',
   'premium.yearly': 'Jaarlijks',
-  'premium.lifetime': 'Levenslang',
+  'premium.lifetime': 'Altijd',
   'premium.weeklyUnit': '/ week',
   'premium.monthlyUnit': '/ maand',
   'premium.yearlyUnit': '/ jaar',
@@ -327,7 +327,7 @@ export const nl: Catalog = {
   'settings.roadView': 'Weg',
   'settings.largeReadout': 'Grote cijfers',
   'settings.highContrast': 'Hoog contrast',
-  'settings.cbPalette': 'Palet voor kleurenblinden',
+  'settings.cbPalette': 'Bij kleuren\u00adblindheid',
   'settings.general': 'Algemeen',
   'settings.noVehicle': 'Geen',
   'settings.permissions': 'Toegang',
@@ -341,7 +341,7 @@ export const nl: Catalog = {
   'soundPacks.chime': 'Klokje',
   'soundPacks.marimba': 'Marimba',
   'soundPacks.sonar': 'Sonar',
-  'soundPacks.classicDetail': 'Heldere, gelijkmatige piepjes',
+  'soundPacks.classicDetail': 'Heldere, vaste piepjes',
   'soundPacks.chimeDetail': 'Lichte klokjes',
   'soundPacks.marimbaDetail': 'Warme houten tonen',
   'soundPacks.sonarDetail': 'Pings met echo',
@@ -354,7 +354,7 @@ export const nl: Catalog = {
   'soundPacks.turnSoundOn': 'Geluid aanzetten',
   'soundPacks.footnote':
     'Meldingen klinken ook op stil, over je muziek heen. Zonder stem voor je taal klinkt de toon.',
-  'storageError.title': 'Gegevens niet te openen',
+  'storageError.title': 'Fout bij openen',
   'storageError.unreadable':
     'Gapline kon je voertuigen, ritten en instellingen niet lezen. Er is niets gewijzigd of verwijderd.',
   'storageError.corrupt':
@@ -420,13 +420,13 @@ export const nl: Catalog = {
   'vehicleForm.discard': 'Weggooien',
   'vehicles.title': 'Voertuigen',
   'vehicles.calibratedOn': 'Gekalibreerd op {date}',
-  'vehicles.readOnly': 'Alleen-lezen zonder Premium',
+  'vehicles.readOnly': 'Wijzigen met Premium',
   'vehicles.edit': 'Wijzigen',
   'vehicles.recalibrate': 'Kalibreren',
   'vehicles.delete': 'Verwijderen',
   'vehicles.actionLabel': '{action}: {name}',
   'vehicles.add': 'Voertuig toevoegen',
-  'vehicles.switchHint': 'Je volgende rit gebruikt het gekozen voertuig.',
+  'vehicles.switchHint': 'Geldt voor je volgende rit.',
   'vehicles.emptyTitle': 'Nog geen voertuigen',
   'vehicles.emptyText':
     'Voeg je voertuig toe om te gaan meten. Dat duurt ongeveer een minuut.',

@@ -62,9 +62,10 @@ export const sv: Catalog = {
   'calibration.degrees': '{value, number}°',
   'calibration.guidesTitle': 'Markera huven',
   'calibration.guidesDescription':
-    'Dra linjen till motorhuvens kant och stödlinjen till mitten av ditt körfält.',
+    'Dra linjen till motorhuvens kant och stödlinjen till mitten av ditt körfält. Du kan också trycka.',
   'calibration.laneTitle': 'Markera körfältet',
-  'calibration.laneDescription': 'Dra stödlinjen till mitten av ditt körfält.',
+  'calibration.laneDescription':
+    'Dra stödlinjen till mitten av ditt körfält. Du kan också trycka.',
   'calibration.noHood': 'Jag ser inte huven',
   'calibration.hoodLine': 'Motorhuvens kant',
   'calibration.hoodLineValue': '{percent} nedifrån',
@@ -82,7 +83,7 @@ export const sv: Catalog = {
   'calibration.needsLocation':
     'Inlärningen behöver exakt plats för att läsa din hastighet.',
   'calibration.allowLocation': 'Tillåt plats',
-  'calibration.finishLater': 'Slutför på första resan',
+  'calibration.finishLater': 'Slutför senare',
   'calibration.learnedTitle': 'Allt är klart',
   'calibration.learnedDescription':
     'Kalibreringen av {vehicleName} är klar inför nästa resa.',
@@ -155,7 +156,7 @@ export const sv: Catalog = {
   'home.setUpVehicle': 'Ställ in ditt fordon',
   'home.setUpVehicleDetails': 'Cirka en minut, parkerad',
   'home.lastDrive': 'Senaste resan · {date}',
-  'home.medianGapOver': 'Medianavstånd under {duration}',
+  'home.medianGapOver': 'Medianavstånd på {duration}',
   'home.noDrives': 'Inga resor än',
   'home.noDrivesDetails':
     'Fäst telefonen riktad mot vägen och tryck på Starta.',
@@ -170,18 +171,18 @@ export const sv: Catalog = {
   'language.automatic': 'Automatiskt',
   'language.automaticDetail': 'Följer telefonen: {language}',
   'legal.safety': 'Om säkerhet',
-  'legal.terms': 'Användarvillkor',
-  'legal.privacy': 'Integritetspolicy',
-  'legal.licenses': 'Licenser för öppen källkod',
+  'legal.terms': 'Användar\u00advillkor',
+  'legal.privacy': 'Integritets\u00adpolicy',
+  'legal.licenses': 'Öppen källkod',
   'legal.termsAidTitle': 'Vad Gapline är',
   'legal.termsAidText':
-    'Gapline är ett stöd för uppmärksamheten, inte ett system som undviker kollisioner. Siffror och varningar är uppskattningar. Appen kan ha fel, missar vissa fordon och bromsar eller styr aldrig.',
+    'Gapline är ett stöd som gör dig uppmärksam, inte ett system som undviker kollisioner. Siffror och varningar är uppskattningar. Appen kan ha fel, missar vissa fordon och bromsar eller styr aldrig.',
   'legal.termsDriverTitle': 'Du är föraren',
   'legal.termsDriverText':
     'Du ansvarar för att köra säkert och följa lokal lag, även regler om mobilhållare. Ställ in appen när du står parkerad och rör inte telefonen under färd.',
   'legal.termsSubscriptionTitle': 'Prenumeration på Premium',
   'legal.termsSubscriptionText':
-    'Din appbutik debiterar priset som visas när du bekräftar. En prenumeration förnyas varje vecka, månad eller år tills du säger upp den i ditt butikskonto, minst 24 timmar före förnyelsen. Den sägs inte upp när du raderar appen. Livstid är en engångsbetalning. Återbetalningar hanteras av din appbutik.',
+    'Din appbutik debiterar priset som visas när du bekräftar. En prenumeration förnyas varje vecka, månad eller år tills du säger upp den i ditt butikskonto, minst 24 timmar före förnyelsen. Den sägs inte upp när du raderar appen. Livstid betalas en enda gång. Återbetalningar hanteras av din appbutik.',
   'legal.termsLapseTitle': 'När Premium upphör',
   'legal.termsLapseText':
     'Mätning i realtid förblir gratis och inget raderas. Äldre resor låses, extra fordon blir skrivskyddade och varningar återgår till standardtonen.',
@@ -215,7 +216,7 @@ export const sv: Catalog = {
   'legal.licensesIntro':
     'Gapline bygger på de här projekten med öppen källkod.',
   'permissions.title': 'Två behörigheter',
-  'permissions.subtitle': 'Båda används bara när appen är öppen.',
+  'permissions.subtitle': 'Båda används bara när appen är\u00a0öppen.',
   'permissions.cameraRequiredTitle': 'Kameran behövs',
   'permissions.cameraRequiredSubtitle':
     'Utan den kan Gapline inte mäta avståndet.',
@@ -292,7 +293,7 @@ export const sv: Catalog = {
     'Når inte butiken. Kontrollera anslutningen och försök igen.',
   'premium.ended':
     'Ditt Premium har gått ut eller återbetalats. Dina resor och fordon finns kvar.',
-  'premium.unlockedTitle': 'Premium är upplåst',
+  'premium.unlockedTitle': 'Premium upplåst',
   'premium.unlockedSubtitle': 'Tack för att du stöder Gapline.',
   'premium.currentPlan': 'Ditt val',
   'premium.paidUntil': 'Betalt till',
@@ -354,7 +355,7 @@ export const sv: Catalog = {
   'soundPacks.turnSoundOn': 'Slå på ljudet',
   'soundPacks.footnote':
     'Varningar hörs även i tyst läge, över din musik. Saknas en röst för ditt språk spelas tonen.',
-  'storageError.title': 'Kan inte öppna dina data',
+  'storageError.title': 'Kan inte öppna dina\u00a0data',
   'storageError.unreadable':
     'Gapline kunde inte läsa dina fordon, resor och inställningar. Inget har ändrats eller raderats.',
   'storageError.corrupt':
@@ -375,7 +376,8 @@ export const sv: Catalog = {
   'summary.coverage': 'Tillförlitligt mätt',
   'summary.duration': 'Restid',
   'summary.distance': 'Sträcka',
-  'summary.coverageNote': 'Fri väg och långsam trafik räknas som omätt tid.',
+  'summary.coverageNote':
+    'Fri väg och långsam trafik räknas som omätt\u00a0tid.',
   'summary.awayTitle': 'Stoppades automatiskt',
   'summary.awayDetails':
     'Gapline låg i bakgrunden i mer än {minutes} minuter, så resan sparades.',
@@ -418,7 +420,7 @@ export const sv: Catalog = {
   'vehicleForm.discard': 'Släng',
   'vehicles.title': 'Fordon',
   'vehicles.calibratedOn': 'Kalibrerad {date}',
-  'vehicles.readOnly': 'Skrivskyddat utan Premium',
+  'vehicles.readOnly': 'Skrivskyddat utan\u00a0Premium',
   'vehicles.edit': 'Ändra',
   'vehicles.recalibrate': 'Kalibrera',
   'vehicles.delete': 'Radera',

@@ -62,9 +62,10 @@ export const tr: Catalog = {
   'calibration.degrees': '{value, number}°',
   'calibration.guidesTitle': 'Kaputu işaretleyin',
   'calibration.guidesDescription':
-    'Çizgiyi kaputun kenarına, kılavuzu da şeridinizin ortasına sürükleyin.',
+    'Çizgiyi kaputun kenarına, kılavuzu da şeridinizin ortasına sürükleyin. Dokunmak da yeterli.',
   'calibration.laneTitle': 'Şeridi işaretleyin',
-  'calibration.laneDescription': 'Kılavuzu şeridinizin ortasına sürükleyin.',
+  'calibration.laneDescription':
+    'Kılavuzu şeridinizin ortasına sürükleyin. Dokunmak da yeterli.',
   'calibration.noHood': 'Kaput görünmüyor',
   'calibration.hoodLine': 'Kaputun kenarı',
   'calibration.hoodLineValue': 'Alttan {percent}',
@@ -153,9 +154,9 @@ export const tr: Catalog = {
   'home.switchVehicle': 'Araç değiştir',
   'home.manageVehicles': 'Araçları yönet',
   'home.setUpVehicle': 'Aracınızı ayarlayın',
-  'home.setUpVehicleDetails': 'Park hâlinde, yaklaşık bir dakika',
+  'home.setUpVehicleDetails': 'Park hâlinde, yaklaşık bir\u00a0dakika',
   'home.lastDrive': 'Son sürüş · {date}',
-  'home.medianGapOver': '{duration} boyunca ortanca takip süresi',
+  'home.medianGapOver': '{duration} boyunca ortanca',
   'home.noDrives': 'Henüz sürüş yok',
   'home.noDrivesDetails':
     'Telefonu yola bakacak şekilde takıp Başlat’a dokunun.',
@@ -416,7 +417,7 @@ export const tr: Catalog = {
   'vehicleForm.discard': 'Sil',
   'vehicles.title': 'Araçlar',
   'vehicles.calibratedOn': 'Kalibrasyon: {date}',
-  'vehicles.readOnly': 'Premium olmadan salt okunur',
+  'vehicles.readOnly': 'Premium olmadan salt\u00a0okunur',
   'vehicles.edit': 'Düzenle',
   'vehicles.recalibrate': 'Kalibre et',
   'vehicles.delete': 'Sil',

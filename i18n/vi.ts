@@ -4,7 +4,7 @@ import type {Catalog} from './en-US';
 export const vi: Catalog = {
   'charts.notEnoughData': 'Chưa đủ dữ liệu',
   'charts.spokenMedianGap': 'Khoảng cách trung vị: {gap}',
-  'charts.threshold': 'Ngưỡng {gap}',
+  'charts.threshold': 'Mốc {gap}',
   'charts.openEndedGap': '{gap}+',
   'charts.histogramSummary':
     'Tỷ lệ thời gian đo được ở từng mức khoảng cách. {bins}',
@@ -24,8 +24,8 @@ export const vi: Catalog = {
   'common.retry': 'Thử lại',
   'common.openSettings': 'Mở Cài đặt',
   'common.lockedLabel': '{label}, cần Premium',
-  'common.leftHandDrive': 'Tay lái bên trái',
-  'common.rightHandDrive': 'Tay lái bên phải',
+  'common.leftHandDrive': 'Tay lái trái',
+  'common.rightHandDrive': 'Tay lái phải',
   'common.driveDeleted': 'Đã xóa chuyến đi',
   'common.undo': 'Hoàn tác',
   'common.saveFailed':
@@ -45,7 +45,7 @@ export const vi: Catalog = {
   'format.dayAndTime': '{day}, {time}',
   'about.title': 'Giới thiệu',
   'about.tagline':
-    'Khoảng cách thời gian tới xe phía trước, đo ngay trên điện thoại.',
+    'Số giây cách xe phía trước, đo\u00a0ngay trên điện\u00a0thoại.',
   'about.version': 'Phiên bản {version}',
   'calibration.stepCount': 'Bước {stepNumber}/{stepCount}',
   'calibration.levelTitle': 'Cân bằng máy',
@@ -62,9 +62,10 @@ export const vi: Catalog = {
   'calibration.degrees': '{value, number}°',
   'calibration.guidesTitle': 'Đánh dấu ca-pô',
   'calibration.guidesDescription':
-    'Kéo vạch đến mép nắp ca-pô, rồi đưa đường dẫn vào giữa làn của bạn.',
+    'Kéo vạch đến mép nắp ca-pô, rồi đưa đường dẫn vào giữa\u00a0làn. Bạn cũng có thể chạm.',
   'calibration.laneTitle': 'Đánh dấu làn xe',
-  'calibration.laneDescription': 'Kéo đường dẫn vào giữa làn của bạn.',
+  'calibration.laneDescription':
+    'Kéo đường dẫn vào giữa làn của bạn. Bạn cũng có thể chạm.',
   'calibration.noHood': 'Không thấy ca-pô',
   'calibration.hoodLine': 'Mép nắp ca-pô',
   'calibration.hoodLineValue': '{percent} tính từ dưới lên',
@@ -83,10 +84,10 @@ export const vi: Catalog = {
   'calibration.finishLater': 'Để đến chuyến đầu',
   'calibration.learnedTitle': 'Đã sẵn sàng',
   'calibration.learnedDescription':
-    '{vehicleName} đã được hiệu chỉnh, sẵn sàng cho chuyến tiếp theo.',
+    '{vehicleName} đã được hiệu chỉnh, sẵn sàng cho chuyến\u00a0tới.',
   'calibration.cameraPermissionTitle': 'Chưa có quyền camera',
   'calibration.cameraPermissionDescription':
-    'Gapline cần camera để nhìn đường. Không có gì được ghi lại.',
+    'Gapline cần camera để nhìn đường. Không có gì được\u00a0ghi\u00a0lại.',
   'calibration.allowCamera': 'Cho phép camera',
   'calibration.cameraFailureTitle': 'Camera đã dừng',
   'calibration.cameraFailureDescription':
@@ -134,7 +135,7 @@ export const vi: Catalog = {
   'drive.soundOn': 'Đã bật âm thanh',
   'history.title': 'Lịch sử',
   'history.empty':
-    'Chưa có chuyến đi — hãy chạm Bắt\u00a0đầu ở màn hình chính.',
+    'Chưa có chuyến đi. Hãy chạm Bắt\u00a0đầu ở màn\u00a0hình\u00a0chính.',
   'history.medianGap': 'Khoảng cách trung vị',
   'history.trendPeriod': 'Kỳ xu hướng',
   'history.weekly': 'Tuần',
@@ -155,7 +156,7 @@ export const vi: Catalog = {
   'home.setUpVehicle': 'Thiết lập xe của bạn',
   'home.setUpVehicleDetails': 'Khoảng một phút, khi đang đỗ',
   'home.lastDrive': 'Chuyến gần nhất · {date}',
-  'home.medianGapOver': 'Khoảng cách trung vị trong {duration}',
+  'home.medianGapOver': 'Trung vị trong {duration}',
   'home.noDrives': 'Chưa có chuyến đi',
   'home.noDrivesDetails':
     'Gắn điện thoại hướng ra đường, rồi chạm Bắt\u00a0đầu.',
@@ -171,7 +172,7 @@ export const vi: Catalog = {
   'language.automaticDetail': 'Theo điện thoại: {language}',
   'legal.safety': 'Lưu ý an toàn',
   'legal.terms': 'Điều khoản sử dụng',
-  'legal.privacy': 'Chính sách quyền riêng tư',
+  'legal.privacy': 'Quyền riêng tư',
   'legal.licenses': 'Giấy phép nguồn mở',
   'legal.termsAidTitle': 'Gapline là gì',
   'legal.termsAidText':
@@ -216,23 +217,22 @@ export const vi: Catalog = {
   'permissions.title': 'Hai quyền cần cấp',
   'permissions.subtitle': 'Chỉ dùng khi ứng dụng đang mở.',
   'permissions.cameraRequiredTitle': 'Cần có camera',
-  'permissions.cameraRequiredSubtitle':
-    'Không có camera, Gapline không thể đo khoảng cách.',
+  'permissions.cameraRequiredSubtitle': 'Gapline cần camera để đo.',
   'permissions.cameraTitle': 'Camera',
   'permissions.cameraText':
     'Đo khoảng cách tới xe phía trước. Hình ảnh chỉ được phân tích trong bộ nhớ, không bao giờ được lưu.',
   'permissions.cameraBlocked': 'Bị chặn',
   'permissions.cameraBlockedHelp':
-    'Để bắt đầu chuyến đi, hãy cho phép camera trong Cài đặt của điện thoại.',
+    'Để bắt đầu chuyến đi, hãy cho phép camera trong Cài\u00a0đặt của điện thoại.',
   'permissions.locationTitle': 'Vị trí, chỉ để lấy tốc độ',
   'permissions.locationText':
     'Đổi cự ly ra giây. Tọa độ không bao giờ được lưu. Nếu không cấp, bạn chỉ thấy Gần, Vừa hoặc Xa.',
   'permissions.locationDenied': 'Chưa cho phép',
   'permissions.locationDeniedHelp':
-    'Để xem số giây và tốc độ, hãy cho phép vị trí trong Cài đặt của điện thoại.',
+    'Để xem số giây và tốc độ, hãy cho phép vị trí trong Cài\u00a0đặt của điện thoại.',
   'permissions.locationApproximate': 'Chỉ gần đúng',
   'permissions.locationApproximateHelp':
-    'Tốc độ cần vị trí chính xác. Hãy bật trong Cài đặt của điện thoại.',
+    'Tốc độ cần vị trí chính xác. Hãy bật trong Cài\u00a0đặt của điện thoại.',
   'permissions.granted': 'Đã cho phép',
   'permissions.grant': 'Cho phép',
   'permissions.actionLabel': '{action}: {permission}',
@@ -246,7 +246,7 @@ export const vi: Catalog = {
   'premium.historyBenefit': 'Lịch sử không giới hạn',
   'premium.trendsBenefit': 'Đầy đủ xu hướng tuần và tháng',
   'premium.vehiclesBenefit': 'Nhiều xe',
-  'premium.soundsBenefit': 'Giọng nói và gói âm thanh',
+  'premium.soundsBenefit': 'Giọng nói, gói âm\u00a0thanh',
   'premium.plans': 'Các gói',
   'premium.weekly': 'Hằng tuần',
   'premium.monthly': 'Hằng tháng',
@@ -261,21 +261,21 @@ export const vi: Catalog = {
   'premium.yearlyBuy': 'Mua với {price}/năm',
   'premium.lifetimeBuy': 'Mua một lần với {price}',
   'premium.weeklyTerms':
-    'Gia hạn mỗi tuần cho đến khi bạn hủy trong tài khoản cửa hàng.',
+    'Gia hạn mỗi tuần cho đến khi bạn hủy trong tài khoản cửa\u00a0hàng.',
   'premium.monthlyTerms':
-    'Gia hạn mỗi tháng cho đến khi bạn hủy trong tài khoản cửa hàng.',
+    'Gia hạn mỗi tháng cho đến khi bạn hủy trong tài khoản cửa\u00a0hàng.',
   'premium.yearlyTerms':
-    'Gia hạn mỗi năm cho đến khi bạn hủy trong tài khoản cửa hàng.',
+    'Gia hạn mỗi năm cho đến khi bạn hủy trong tài khoản cửa\u00a0hàng.',
   'premium.lifetimeTerms': 'Trả một lần. Không gia hạn.',
   'premium.loadingPrices': 'Đang tải giá…',
   'premium.unreachableTitle': 'Không kết nối được cửa hàng',
   'premium.unreachableText':
-    'Giá được lấy từ cửa hàng ứng dụng. Hãy kiểm tra kết nối rồi thử lại.',
+    'Giá được lấy từ cửa hàng ứng dụng. Hãy kiểm tra kết nối rồi thử\u00a0lại.',
   'premium.waitingForStore': 'Đang chờ cửa hàng…',
   'premium.restore': 'Khôi phục',
   'premium.terms': 'Điều khoản',
   'premium.privacy': 'Riêng tư',
-  'premium.subscriptions': 'Gói đăng ký',
+  'premium.subscriptions': 'Thuê bao',
   'premium.purchaseTimedOut':
     'Cửa hàng phản hồi quá lâu. Hãy thử lại. Khoản thanh toán đến muộn vẫn mở khóa Premium.',
   'premium.cancelled': 'Đã hủy mua. Bạn không bị tính phí.',
@@ -302,19 +302,19 @@ export const vi: Catalog = {
     'Gapline không bao giờ phanh hay đánh lái. Hãy luôn nhìn đường.',
   'safetyNotice.errorsTitle': 'Ứng dụng có thể sai',
   'safetyNotice.errorsText':
-    'Một số xe có thể bị bỏ sót, nhất là khi trời tối, chói nắng hoặc mưa.',
+    'Một số xe có thể bị bỏ sót, nhất là khi trời tối, chói nắng hoặc\u00a0mưa.',
   'safetyNotice.privacyTitle': 'Không gì rời khỏi điện thoại',
   'safetyNotice.privacyText':
     'Không tài khoản, không ghi hình, không\u00a0theo\u00a0dõi.',
   'safetyNotice.accept': 'Đồng ý',
   'settings.title': 'Cài đặt',
-  'settings.threshold': 'Ngưỡng khoảng cách',
+  'settings.threshold': 'Mốc khoảng cách',
   'settings.thresholdDetail':
     'Vàng dưới {threshold}, đỏ\u00a0dưới\u00a0{shortGap}',
   'settings.colorBlindThresholdDetail':
     'Cam dưới {threshold}, hồng\u00a0dưới\u00a0{shortGap}',
-  'settings.decreaseThreshold': 'Giảm ngưỡng khoảng cách',
-  'settings.increaseThreshold': 'Tăng ngưỡng khoảng cách',
+  'settings.decreaseThreshold': 'Giảm mốc khoảng cách',
+  'settings.increaseThreshold': 'Tăng mốc khoảng cách',
   'settings.alerts': 'Cảnh báo',
   'settings.sound': 'Âm thanh',
   'settings.alertStyle': 'Kiểu báo',
@@ -390,7 +390,7 @@ export const vi: Catalog = {
     'Chuyến đi được lưu đến thời điểm đó. Hãy khởi động lại Gapline trước chuyến tiếp theo.',
   'summary.movedTitle': 'Điện thoại đã bị lệch',
   'summary.movedDetails':
-    'Hãy hiệu chỉnh lại khi đỗ xe để cự ly luôn chính xác.',
+    'Hãy hiệu chỉnh lại khi đỗ xe để cự ly luôn chính\u00a0xác.',
   'summary.recalibrate': 'Hiệu chỉnh lại',
   'summary.deleteDrive': 'Xóa chuyến đi',
   'units.title': 'Đơn vị',
@@ -417,8 +417,8 @@ export const vi: Catalog = {
   'vehicleForm.discardMessage': 'Các thay đổi chưa được lưu.',
   'vehicleForm.discard': 'Bỏ thay đổi',
   'vehicles.title': 'Xe',
-  'vehicles.calibratedOn': 'Hiệu chỉnh {date}',
-  'vehicles.readOnly': 'Chỉ xem khi không có Premium',
+  'vehicles.calibratedOn': 'Hiệu\u00a0chỉnh {date}',
+  'vehicles.readOnly': 'Chỉ xem, cần Premium',
   'vehicles.edit': 'Sửa',
   'vehicles.recalibrate': 'Hiệu chỉnh',
   'vehicles.delete': 'Xóa',
@@ -427,7 +427,7 @@ export const vi: Catalog = {
   'vehicles.switchHint': 'Chuyến tiếp theo sẽ dùng xe đã chọn.',
   'vehicles.emptyTitle': 'Chưa có xe nào',
   'vehicles.emptyText':
-    'Thêm xe của bạn để bắt đầu đo. Thiết lập mất khoảng một phút.',
+    'Thêm xe của bạn để bắt đầu đo. Thiết lập mất khoảng một\u00a0phút.',
   'vehicles.deleteTitle': 'Xóa “{name}”?',
   'vehicles.deleteMessage':
     '{driveCount, plural, =0 {Xe này chưa có chuyến đi.} other {# chuyến đi của xe cũng sẽ bị xóa.}} Không thể hoàn tác.',

@@ -60,9 +60,9 @@ export const zhHans: Catalog = {
   'calibration.degrees': '{value, number}°',
   'calibration.guidesTitle': '标记引擎盖',
   'calibration.guidesDescription':
-    '将横线拖到引擎盖边缘，再将引导线对准车道中央。',
+    '将横线拖到引擎盖边缘，再将引导线对准车道中央。也可直接轻点。',
   'calibration.laneTitle': '标记车道',
-  'calibration.laneDescription': '将引导线拖到车道中央。',
+  'calibration.laneDescription': '将引导线拖到车道中央。也可直接轻点。',
   'calibration.noHood': '看不到引擎盖',
   'calibration.hoodLine': '引擎盖边缘',
   'calibration.hoodLineValue': '距底部 {percent}',
@@ -100,7 +100,7 @@ export const zhHans: Catalog = {
   'drive.distanceOnly': '车速未知',
   'drive.noVisibility': '看不清道路',
   'drive.close': '近',
-  'drive.moderate': '适中',
+  'drive.moderate': '中等',
   'drive.clear': '远',
   'drive.dark': '光线太暗，无法精确测量',
   'drive.glare': '强光干扰相机',
@@ -152,7 +152,7 @@ export const zhHans: Catalog = {
   'home.lastDrive': '上次行程 · {date}',
   'home.medianGapOver': '{duration}内的时距中位数',
   'home.noDrives': '还没有行程',
-  'home.noDrivesDetails': '将手机朝向道路固定，然后轻点“开始”。',
+  'home.noDrivesDetails': '将手机朝前固定，再轻点“开始”。',
   'home.history': '历史记录',
   'home.driveCount': '{count, plural, other {# 次行程}}',
   'home.settings': '设置',
@@ -178,7 +178,7 @@ export const zhHans: Catalog = {
     '确认购买时，应用商店将按所示价格收费。订阅会每周、每月或每年自动续订，除非你在续订前至少 24 小时在商店账户中取消。删除应用不会取消订阅。终身版只需付费一次。退款由应用商店处理。',
   'legal.termsLapseTitle': '高级版到期后',
   'legal.termsLapseText':
-    '实时监测仍然免费，且不会删除任何内容。较早的行程将被锁定，额外的车辆变为只读，提醒恢复为默认提示音。',
+    '实时监测仍然免费，数据不会删除。较早的行程将被锁定，额外的车辆变为只读，提醒恢复为默认提示音。',
   'legal.termsWarrantyTitle': '不作担保',
   'legal.termsWarrantyText':
     'Gapline 按原样提供。在法律允许的范围内，发行方对因依赖本应用而造成的损失或损害不承担责任。这不限制你作为消费者的权利。应用商店的标准许可条款同样适用。',
@@ -187,7 +187,7 @@ export const zhHans: Catalog = {
     'Gapline 没有账户、云端、数据分析、广告或跟踪器，不会收集或发送任何关于你的数据。',
   'legal.privacyCameraTitle': '相机',
   'legal.privacyCameraText':
-    '画面仅在设置和行程期间于内存中分析，随后即丢弃，不会录制任何内容。Gapline 不使用麦克风或你的照片。',
+    '画面仅在设置和行程期间于内存中分析，随后即丢弃，不会录制任何内容。Gapline 不使用麦克风或照片。',
   'legal.privacyLocationTitle': '定位与运动',
   'legal.privacyLocationText':
     '定位仅在应用打开时用于获取车速。你的位置会立即丢弃，绝不存储。不开启定位也可使用本应用。运动传感器用于感知手机的倾斜和转动。',
@@ -217,7 +217,7 @@ export const zhHans: Catalog = {
   'permissions.cameraBlockedHelp': '要开始行程，请在手机设置中允许使用相机。',
   'permissions.locationTitle': '定位，仅用于车速',
   'permissions.locationText':
-    '将距离换算为秒，绝不存储你的位置。若不允许，只显示“近”“适中”或“远”。',
+    '将距离换算为秒，绝不存储你的位置。若不允许，只显示“近”“中等”或“远”。',
   'permissions.locationDenied': '未允许',
   'permissions.locationDeniedHelp':
     '要查看秒数和车速，请在手机设置中允许定位。',
@@ -288,9 +288,9 @@ export const zhHans: Catalog = {
   'safetyNotice.accept': '同意',
   'settings.title': '设置',
   'settings.threshold': '跟车时距',
-  'settings.thresholdDetail': '低于 {threshold}为黄色，低于 {shortGap}为红色',
+  'settings.thresholdDetail': '低于 {threshold}为黄色\n低于 {shortGap}为红色',
   'settings.colorBlindThresholdDetail':
-    '低于 {threshold}为橙色，低于 {shortGap}为洋红色',
+    '低于 {threshold}为橙色\n低于 {shortGap}为洋红色',
   'settings.decreaseThreshold': '缩短跟车时距',
   'settings.increaseThreshold': '加长跟车时距',
   'settings.alerts': '提醒',

@@ -2,6 +2,7 @@ import {createDriverSeed} from '../dev/sampleSeed';
 import {createDriveHistory, createPremiumEntitlement} from '../dev/seeds';
 import {
   advanceTime,
+  getVisibleScreen,
   launchApp,
   NOW_MS,
   press,
@@ -52,6 +53,21 @@ describe('the device’s language', () => {
     expectText(expectedText);
   });
 });
+
+it.each([
+  ['es-ES', /Semana del 11 ene/],
+  ['es-CO', /Semana del 10 ene/],
+])(
+  'starts History’s weeks on the first weekday of %s',
+  async (localeTag, expectedName) => {
+    const drives = createDriveHistory({driveCount: 4, nowMs: NOW_MS});
+    await launchOnDevice(localeTag, {drives});
+
+    await press(/^Historial/);
+
+    expect(getVisibleScreen().getByLabelText(expectedName)).toBeOnTheScreen();
+  },
+);
 
 describe('the override', () => {
   it('retitles the native top bar at once', async () => {

@@ -56,7 +56,7 @@ export const LANGUAGE_CONVENTIONS: Record<Language, Conventions> = {
   it: createConventions(it, 'it', 'it-IT'),
   nl: createConventions(nl, 'nl', 'nl-NL'),
   sv: createConventions(sv, 'sv', 'sv-SE'),
-  vi: createConventions(vi, 'vi', 'vi-VN'),
+  vi: createConventions(vi, 'vi', 'vi-VN', 'd MMM', "'Tháng' M/y"),
   tr: createConventions(tr, 'tr', 'tr-TR'),
   ja: createConventions(ja, 'ja', 'ja-JP', 'M月d日', 'y年M月'),
   ko: createConventions(ko, 'ko', 'ko-KR', 'M월 d일', 'y년 M월'),

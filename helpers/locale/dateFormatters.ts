@@ -33,9 +33,14 @@ export function createDateFormatters(
     return format(date, pattern, {locale: locale.dateLocale});
   }
 
+  /** No-break spaces keep the day on its month's line. */
+  function formatDayMonth(date: DateValue): string {
+    return formatPattern(date, locale.dayMonthPattern).replace(/ /g, '\u00a0');
+  }
+
   function formatDate(date: DateValue): string {
     const isCurrentYear = isSameYear(date, clock.getEpochMs());
-    return formatPattern(date, isCurrentYear ? locale.dayMonthPattern : 'PP');
+    return isCurrentYear ? formatDayMonth(date) : formatPattern(date, 'PP');
   }
 
   function formatDay(date: DateValue): string {
@@ -54,7 +59,7 @@ export function createDateFormatters(
   }
 
   return {
-    formatDayMonth: date => formatPattern(date, locale.dayMonthPattern),
+    formatDayMonth,
     formatMonth: date => formatPattern(date, 'LLL'),
     formatMonthYear: date => formatPattern(date, locale.monthYearPattern),
     formatDate,

@@ -74,15 +74,15 @@ describe('dates', () => {
     [new Date(2027, 0, 13, 8, 12), 'Today, 08:12'],
     [new Date(2027, 0, 12, 23, 59), 'Yesterday, 23:59'],
     [new Date(2027, 0, 8, 17, 40), 'Friday, 17:40'],
-    [new Date(2027, 0, 6, 9, 5), '6 Jan, 09:05'],
+    [new Date(2027, 0, 6, 9, 5), '6\u00a0Jan, 09:05'],
     [new Date(2026, 10, 30, 9, 5), '30 Nov 2026, 09:05'],
   ])('formats %s as "%s"', (date, expectedText) => {
     expect(createFormatters().formatDateTime(date)).toBe(expectedText);
   });
 
   it.each([
-    ['en-US', 'Jan 6'],
-    ['de-DE', '6. Jan.'],
+    ['en-US', 'Jan\u00a06'],
+    ['de-DE', '6.\u00a0Jan.'],
     ['ja-JP', '1月6日'],
   ])('orders day and month for %s', (deviceTag, expectedText) => {
     const date = new Date(2027, 0, 6);

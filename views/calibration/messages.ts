@@ -18,9 +18,10 @@ export const messages = defineScopedMessages('calibration', {
   degrees: '{value, number}°',
   guidesTitle: 'Mark your hood',
   guidesDescription:
-    'Drag the line to the edge of your hood, then center the guide on your lane.',
+    'Drag the line to the edge of your hood, then center the guide on your lane. Tapping works too.',
   laneTitle: 'Mark your lane',
-  laneDescription: 'Drag the guide to the center of your lane.',
+  laneDescription:
+    'Drag the guide to the center of your lane. Tapping works too.',
   noHood: 'I can’t see the hood',
   hoodLine: 'Edge of the hood',
   hoodLineValue: '{percent} from the bottom',

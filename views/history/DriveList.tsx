@@ -17,7 +17,7 @@ import {TrendCard} from './TrendCard';
 export function DriveList({drives}: {drives: Drive[]}): ReactNode {
   const {formatMessage} = useIntl();
   const {formatMonthYear} = useFormatters();
-  const weekStartsOn = useLocale().dateLocale.options?.weekStartsOn ?? 0;
+  const {weekStartsOn} = useLocale();
   const nowMs = useForegroundEpochMs();
   const unlockedDriveLimit = useAppSelector(selectUnlockedDriveLimit);
   const sections = useMemo(

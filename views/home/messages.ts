@@ -9,7 +9,7 @@ export const messages = defineScopedMessages('home', {
   switchVehicle: 'Switch vehicle',
   manageVehicles: 'Manage vehicles',
   setUpVehicle: 'Set up your vehicle',
-  setUpVehicleDetails: 'About a minute, while parked',
+  setUpVehicleDetails: 'About a minute, while\u00a0parked',
   lastDrive: 'Last drive · {date}',
   medianGapOver: 'Median gap over {duration}',
   noDrives: 'No drives yet',

@@ -2,7 +2,7 @@ import {defineScopedMessages} from '../../helpers/locale/defineScopedMessages';
 
 export const messages = defineScopedMessages('permissions', {
   title: 'Two permissions',
-  subtitle: 'Both are used only while the app is open.',
+  subtitle: 'Both are used only while the app is\u00a0open.',
   cameraRequiredTitle: 'Camera needed',
   cameraRequiredSubtitle: 'Gapline can’t measure the gap without it.',
   cameraTitle: 'Camera',

@@ -3,6 +3,7 @@ import {useIntl} from 'react-intl';
 import {StyleSheet, View} from 'react-native';
 import {Icon} from '../../components/Icon';
 import {Text} from '../../components/Text';
+import {useTheme} from '../../helpers/theme/useTheme';
 import {messages} from './messages';
 
 const BENEFITS = [
@@ -14,13 +15,16 @@ const BENEFITS = [
 
 export function Benefits({isUnlocked}: {isUnlocked: boolean}): ReactNode {
   const {formatMessage} = useIntl();
+  const {isLargeText} = useTheme();
   return (
     <View style={styles.list}>
       {BENEFITS.map(({icon, message}) => (
         <View key={icon} style={styles.benefit}>
           <Icon name={icon} />
           <Text style={styles.text}>{formatMessage(message)}</Text>
-          {isUnlocked && <Icon name="check" size={18} color="success" />}
+          {isUnlocked && !isLargeText && (
+            <Icon name="check" size={18} color="success" />
+          )}
         </View>
       ))}
     </View>

@@ -3,6 +3,7 @@ import {useIntl} from 'react-intl';
 import {StyleSheet, View} from 'react-native';
 import {Text} from '../../components/Text';
 import {Touchable} from '../../components/Touchable';
+import type {Message} from '../../helpers/locale/defineScopedMessages';
 import {MIN_TOUCH_SIZE} from '../../helpers/theme/metrics';
 import {useNavigator} from '../../services/context';
 import type {LegalDocumentId} from '../../services/navigator';
@@ -18,31 +19,37 @@ export function StoreLinks({billing}: {billing: Billing}): ReactNode {
     navigator.push({name: 'LegalDocument', props: {documentId}});
   }
 
-  const links = [
-    {message: messages.restore, onPress: billing.restorePremium},
-    {message: messages.subscriptions, onPress: billing.openSubscriptionPage},
-    {message: messages.terms, onPress: () => openDocument('terms')},
-    {message: messages.privacy, onPress: () => openDocument('privacy')},
-  ];
+  function renderLink(message: Message, onPress: () => void): ReactNode {
+    return (
+      <Touchable
+        disabled={billing.isBusy}
+        onPress={onPress}
+        style={styles.link}>
+        <Text variant="label" isCentered>
+          {formatMessage(message)}
+        </Text>
+      </Touchable>
+    );
+  }
+
+  // The links wrap in pairs, so that none is left alone on a line.
   return (
     <View style={styles.links}>
-      {links.map(({message, onPress}) => (
-        <Touchable
-          key={message.id}
-          disabled={billing.isBusy}
-          onPress={onPress}
-          style={styles.link}>
-          <Text variant="label" isCentered>
-            {formatMessage(message)}
-          </Text>
-        </Touchable>
-      ))}
+      <View style={styles.pair}>
+        {renderLink(messages.restore, billing.restorePremium)}
+        {renderLink(messages.subscriptions, billing.openSubscriptionPage)}
+      </View>
+      <View style={styles.pair}>
+        {renderLink(messages.terms, () => openDocument('terms'))}
+        {renderLink(messages.privacy, () => openDocument('privacy'))}
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   links: {flexDirection: 'row', flexWrap: 'wrap'},
+  pair: {maxWidth: '100%', flexGrow: 1, flexDirection: 'row', flexWrap: 'wrap'},
   link: {
     minWidth: MIN_TOUCH_SIZE,
     minHeight: MIN_TOUCH_SIZE,

@@ -22,9 +22,10 @@ export const messages = defineScopedMessages('premium', {
   monthlyBuy: 'Buy for {price} a month',
   yearlyBuy: 'Buy for {price} a year',
   lifetimeBuy: 'Buy once for {price}',
-  weeklyTerms: 'Renews every week until you cancel in your store account.',
-  monthlyTerms: 'Renews every month until you cancel in your store account.',
-  yearlyTerms: 'Renews every year until you cancel in your store account.',
+  weeklyTerms: 'Renews every week until you cancel in your store\u00a0account.',
+  monthlyTerms:
+    'Renews every month until you cancel in your store\u00a0account.',
+  yearlyTerms: 'Renews every year until you cancel in your store\u00a0account.',
   lifetimeTerms: 'One payment. Nothing renews.',
   loadingPrices: 'Loading prices…',
   unreachableTitle: 'Can’t reach the store',

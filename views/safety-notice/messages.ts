@@ -7,6 +7,6 @@ export const messages = defineScopedMessages('safetyNotice', {
   errorsTitle: 'It can be wrong',
   errorsText: 'It misses some vehicles, more often in darkness, glare or rain.',
   privacyTitle: 'Nothing leaves your phone',
-  privacyText: 'No account, no recording, no tracking.',
+  privacyText: 'No account, no recording, no\u00a0tracking.',
   accept: 'Accept',
 });

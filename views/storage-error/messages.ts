@@ -1,7 +1,7 @@
 import {defineScopedMessages} from '../../helpers/locale/defineScopedMessages';
 
 export const messages = defineScopedMessages('storageError', {
-  title: 'Couldn’t open your data',
+  title: 'Couldn’t open your\u00a0data',
   unreadable:
     'Gapline couldn’t read your vehicles, drives and settings. Nothing has been changed or deleted.',
   corrupt:

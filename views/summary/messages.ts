@@ -10,7 +10,7 @@ export const messages = defineScopedMessages('summary', {
   coverage: 'Measured reliably',
   duration: 'Duration',
   distance: 'Distance',
-  coverageNote: 'Empty roads and slow traffic count as not measured.',
+  coverageNote: 'Empty roads and slow traffic count as not\u00a0measured.',
   awayTitle: 'Stopped automatically',
   awayDetails:
     'Gapline was in the background for more than {minutes} minutes, so the drive was saved.',

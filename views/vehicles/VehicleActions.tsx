@@ -1,6 +1,7 @@
 import type {ReactNode} from 'react';
 import {useIntl} from 'react-intl';
 import {StyleSheet, View} from 'react-native';
+import {useSafeAreaFrame} from 'react-native-safe-area-context';
 import {Icon} from '../../components/Icon';
 import type {IconName} from '../../components/Icon';
 import {Text} from '../../components/Text';
@@ -13,6 +14,9 @@ import {useNavigator} from '../../services/context';
 import type {Vehicle} from '../../store/vehicles';
 import {useCameraGuard} from '../permissions/useCameraGuard';
 import {messages} from './messages';
+
+/** On a narrower screen, the three actions fit on one line only without icons. */
+const MIN_WIDTH_FOR_ICONS = 375;
 
 interface VehicleActionsProps {
   vehicle: Vehicle;
@@ -82,12 +86,13 @@ interface ActionProps {
 function Action({name, icon, label, color, onPress}: ActionProps): ReactNode {
   const {formatMessage} = useIntl();
   const action = formatMessage(label);
+  const hasIcon = useSafeAreaFrame().width >= MIN_WIDTH_FOR_ICONS;
   return (
     <Touchable
       aria-label={formatMessage(messages.actionLabel, {action, name})}
       onPress={onPress}
       style={styles.action}>
-      <Icon name={icon} size={17} color={color} />
+      {hasIcon && <Icon name={icon} size={17} color={color} />}
       <Text variant="label" fontSize={14} color={color} style={styles.label}>
         {action}
       </Text>
