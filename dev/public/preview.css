@@ -32,6 +32,12 @@ body > div:has([aria-modal]) {
   flex: none;
 }
 
+/* A phone gives Chinese, Japanese and Korean fallback glyphs the weight of the Inter file; a browser must be told. */
+[style*='Inter-Bold'],
+[style*='Inter-SemiBold'] {
+  font-weight: bold;
+}
+
 #phone :focus:not(:focus-visible),
 #phone input {
   outline: none;

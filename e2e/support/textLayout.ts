@@ -13,6 +13,8 @@ interface TextBlock {
   lines: Rect[];
   /** The root, and each ancestor that clips or paints a background. */
   containers: Rect[];
+  /** Identifies the enclosing scroll view; -1 outside any. */
+  scrollViewIndex: number;
   hasBrokenWord: boolean;
   isTruncated: boolean;
 }
@@ -23,7 +25,8 @@ const TOLERANCE_PX = 1;
 function readTextBlocks(root: Element): TextBlock[] {
   const GLYPH_HEIGHT_EM = 0.8;
   // Chinese, Japanese and Korean may break between any two characters.
-  const WORD = /[\p{Script=Latin}\p{M}\p{N}]+/gu;
+  // A word may break at a soft hyphen, whose box is reported with the next letter.
+  const WORD = /(?<!\u00ad)[\p{Script=Latin}\p{M}\p{N}]+/gu;
   const ICON_GLYPH = /^\p{Co}$/u;
 
   function readLines(node: Node, start: number, end: number): Rect[] {
@@ -45,13 +48,17 @@ function readTextBlocks(root: Element): TextBlock[] {
       });
   }
 
-  /** Stops at a scroll view, whose content may lie outside it. */
+  const scrollViews = [...root.querySelectorAll('*')].filter(element =>
+    /auto|scroll/.test(getComputedStyle(element).overflowY),
+  );
+
+  /** Stops at a scroll view, which bounds its content only sideways. */
   function readContainers(element: Element): Rect[] {
     const style = getComputedStyle(element);
-    if (/auto|scroll/.test(style.overflow)) {
-      return [];
-    }
     const rect = element.getBoundingClientRect().toJSON();
+    if (scrollViews.includes(element)) {
+      return [{...rect, top: -Infinity, bottom: Infinity}];
+    }
     if (element === root) {
       return [rect];
     }
@@ -82,6 +89,9 @@ function readTextBlocks(root: Element): TextBlock[] {
       // Reading run by run leaves out the spaces that hang past the end of a line.
       lines: readMatches(/\S+/g).flat(),
       containers: readContainers(element),
+      scrollViewIndex: scrollViews.findLastIndex(scrollView =>
+        scrollView.contains(element),
+      ),
       hasBrokenWord: readMatches(WORD).some(
         lines => lines.length > 1 && lines[0].bottom < lines.at(-1)!.top,
       ),
@@ -117,9 +127,13 @@ function isClipped({lines, containers, isTruncated}: TextBlock): boolean {
   );
 }
 
+/** Text that is scrolled out of sight does not overlap what lies beside its scroll view. */
 function doBlocksOverlap(a: TextBlock, b: TextBlock): boolean {
-  return a.lines.some(line =>
-    b.lines.some(otherLine => doRectsOverlap(line, otherLine)),
+  return (
+    a.scrollViewIndex === b.scrollViewIndex &&
+    a.lines.some(line =>
+      b.lines.some(otherLine => doRectsOverlap(line, otherLine)),
+    )
   );
 }
 
