@@ -1,8 +1,8 @@
 import type {ImageStatistics} from './types';
 
-export const DARK_MEAN_LUMA = 0.12;
-export const GLARE_SATURATED_RATIO = 0.08;
-export const RAIN_SCORE = 0.45;
+const DARK_MEAN_LUMA = 0.12;
+const GLARE_SATURATED_RATIO = 0.08;
+const RAIN_SCORE = 0.45;
 
 export function isDark({meanLuma}: ImageStatistics): boolean {
   return meanLuma < DARK_MEAN_LUMA;
