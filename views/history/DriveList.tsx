@@ -5,7 +5,7 @@ import {SectionTitle} from '../../components/SectionTitle';
 import {useFormatters} from '../../helpers/locale/useFormatters';
 import {useLocale} from '../../helpers/locale/useLocale';
 import {SCREEN_MARGIN} from '../../helpers/theme/metrics';
-import {useForegroundEpochMs} from '../../helpers/useForegroundEpochMs';
+import {useTodayMs} from '../../helpers/useTodayMs';
 import type {Drive} from '../../store/drives';
 import {selectUnlockedDriveLimit} from '../../store/gates';
 import {useAppSelector} from '../../store/hooks';
@@ -18,21 +18,21 @@ export function DriveList({drives}: {drives: Drive[]}): ReactNode {
   const {formatMessage} = useIntl();
   const {formatMonthYear} = useFormatters();
   const {weekStartsOn} = useLocale();
-  const nowMs = useForegroundEpochMs();
+  const todayMs = useTodayMs();
   const unlockedDriveLimit = useAppSelector(selectUnlockedDriveLimit);
   const sections = useMemo(
-    () => groupDrives(drives, nowMs, weekStartsOn),
-    [drives, nowMs, weekStartsOn],
+    () => groupDrives(drives, todayMs, weekStartsOn),
+    [drives, todayMs, weekStartsOn],
   );
   return (
     <SectionList<Drive, DriveSection>
       // A new day changes the relative dates of the memoised rows.
-      key={new Date(nowMs).toDateString()}
+      key={todayMs}
       sections={sections}
       stickySectionHeadersEnabled={false}
       contentContainerStyle={styles.content}
       ListHeaderComponent={
-        <TrendCard nowMs={nowMs} weekStartsOn={weekStartsOn} />
+        <TrendCard nowMs={todayMs} weekStartsOn={weekStartsOn} />
       }
       renderSectionHeader={({section: {month}}) => (
         <SectionTitle
