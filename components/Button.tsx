@@ -1,6 +1,5 @@
 import type {ReactNode} from 'react';
 import {ActivityIndicator} from 'react-native';
-import type {StyleProp, ViewStyle} from 'react-native';
 import UiButton from 'react-native-ui-lib/button';
 import {BUTTON_HEIGHT, CONTROL_RADIUS} from '../helpers/theme/metrics';
 import type {ColorName} from '../helpers/theme/theme';
@@ -29,7 +28,6 @@ interface ButtonProps {
   isDisabled?: boolean;
   /** Shows a spinner and ignores presses. */
   isBusy?: boolean;
-  style?: StyleProp<ViewStyle>;
 }
 
 export function Button({
@@ -41,7 +39,6 @@ export function Button({
   accessibleName = label,
   isDisabled = false,
   isBusy = false,
-  style,
 }: ButtonProps): ReactNode {
   const {colors} = useTheme();
   const styles = useStyles();
@@ -58,7 +55,6 @@ export function Button({
         styles[size],
         styles[variant],
         isDisabled && styles.disabled,
-        style,
       ]}>
       {isBusy && <ActivityIndicator aria-hidden color={colors[color]} />}
       {icon && !isBusy && <Icon name={icon} size={20} color={color} />}

@@ -3,11 +3,11 @@ import {LANGUAGES} from '../i18n/languages';
 import type {Language} from '../i18n/languages';
 import {expect, test} from './support/preview';
 import {findTextLayoutProblems} from './support/textLayout';
-import {runTour} from './support/tour';
-import {waitForLayout} from './support/tourDriver';
+import {visitScreens} from './support/visitScreens';
+import {waitForLayout} from './support/screenDriver';
 
-/** Inspecting a state ends in this language, in which the tour continues. */
-const TOUR_LANGUAGE = LANGUAGES.at(-1)!;
+/** Inspecting a state ends in this language, in which navigation continues. */
+const NAVIGATION_LANGUAGE = LANGUAGES.at(-1)!;
 
 /** A list of package names, which have no spaces to wrap at. */
 const UNTRANSLATED_STATE_NAME = 'about-licenses';
@@ -29,9 +29,9 @@ for (const fontScale of [1, 2]) {
     test.slow();
     const problems: string[] = [];
 
-    await runTour(
+    await visitScreens(
       page,
-      TOUR_LANGUAGE,
+      NAVIGATION_LANGUAGE,
       {phoneName: 'small', device: {fontScale}, hasPicture: false},
       async (stateName, root) => {
         if (stateName === UNTRANSLATED_STATE_NAME) {

@@ -93,7 +93,7 @@ describe('the override', () => {
     expectText('Noch keine Fahrten');
   });
 
-  it('gives way to the device’s language on Automatic', async () => {
+  it('is replaced by the device’s language on Automatic', async () => {
     await chooseGerman();
     await press(/^Automatisch/, 'radio');
     expectText('Language');

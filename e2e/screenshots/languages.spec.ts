@@ -1,5 +1,5 @@
 import {saveScreenshot, test} from '../support/preview';
-import {runTour} from '../support/tour';
+import {visitScreens} from '../support/visitScreens';
 
 /** Each language on the small phone, where text is tightest, and on one other. */
 const DISPLAYS = [
@@ -15,7 +15,7 @@ const DISPLAYS = [
 for (const [language, phoneName, fontScale] of DISPLAYS) {
   const directory = `${language}-${phoneName}${fontScale > 1 ? '-large-text' : ''}`;
   test(`every screen, ${directory}`, async ({page}) => {
-    await runTour(page, language, {phoneName, device: {fontScale}}, name =>
+    await visitScreens(page, language, {phoneName, device: {fontScale}}, name =>
       saveScreenshot(page, `${directory}/${name}`),
     );
   });

@@ -14,7 +14,7 @@ const DISPLAYS: Record<string, PreviewOptions> = {
   'high-contrast': {phoneName: 'large', seed: {settings: {highContrast: true}}},
 };
 
-interface Tour {
+interface TestContext {
   page: Page;
   screen: Locator;
   /** Presses the visible screen's control with this accessible name. */
@@ -25,11 +25,11 @@ interface Tour {
   capture(name: string): Promise<void>;
 }
 
-/** Declares one test per display, each of which runs the same tour of screens. */
+/** Declares one test per display, each of which runs the same steps. */
 export function testOnEveryDisplay(
   title: string,
   options: PreviewOptions,
-  runTour: (tour: Tour) => Promise<void>,
+  runSteps: (context: TestContext) => Promise<void>,
 ): void {
   for (const [displayName, display] of Object.entries(DISPLAYS)) {
     test(`${title} (${displayName})`, async ({page}) => {
@@ -39,7 +39,7 @@ export function testOnEveryDisplay(
         ...display,
         seed: {...options.seed, settings},
       });
-      await runTour({
+      await runSteps({
         page,
         screen,
         press: (name, role = 'button') =>

@@ -6,7 +6,7 @@ import type {DeviceStatus} from '../../services/device';
 import type {Settings} from '../../store/settings';
 import {openPreview} from './preview';
 
-/** The preview's timers are stepped by hand, so that every run shows the same moment. */
+/** The preview's timers are stepped by the test, so that every run shows the same moment. */
 export interface DrivePreview {
   screen: Locator;
   /** Starts a new drive, and plays `scene` for durationMs. */

@@ -2,7 +2,7 @@ import {DeviceEventEmitter} from 'react-native';
 import {registerNativeModule} from './system';
 
 export const PLAYER_LOAD_DURATION_MS = 10;
-export const PLAYBACK_DURATION_MS = 1500;
+const PLAYBACK_DURATION_MS = 1500;
 
 const loadedFiles = new Map<number, string>();
 

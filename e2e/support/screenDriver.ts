@@ -6,11 +6,11 @@ import type {Language} from '../../i18n/languages';
 import type {Route} from '../../services/navigator';
 import type {PermissionStatus} from '../../services/permissions';
 
-/** Called on each state of a tour, with the element that holds its text. */
+/** Called on each visited state, with the element that holds its text. */
 export type InspectState = (name: string, root: Locator) => Promise<void>;
 
 /** Moves between the app's states within one page load, in any language. */
-export interface TourDriver {
+export interface ScreenDriver {
   page: Page;
   screen: Locator;
   /** Opens `route` as the only screen, or over `parentRoute`. */
@@ -24,7 +24,7 @@ export interface TourDriver {
   inspectDialog(name: string): Promise<void>;
 }
 
-/** A layout that measures itself takes a second frame to settle. */
+/** A layout that measures itself takes a second frame to finish. */
 export async function waitForLayout(page: Page): Promise<void> {
   await page.evaluate(async () => {
     await new Promise(requestAnimationFrame);
@@ -32,11 +32,11 @@ export async function waitForLayout(page: Page): Promise<void> {
   });
 }
 
-export function createTourDriver(
+export function createScreenDriver(
   page: Page,
   language: Language,
   inspectState: InspectState,
-): TourDriver {
+): ScreenDriver {
   const screen = page.getByTestId('visible-screen');
   const catalog = CATALOGS[language];
 
