@@ -15,6 +15,7 @@ import {
   withLatestFrom,
   type Observable,
 } from 'rxjs';
+import {toDegrees} from '../monitor/math';
 import type {MotionReading} from '../monitor/types';
 import type {MotionService} from '../services/motion';
 
@@ -24,8 +25,6 @@ const GYROSCOPE_INTERVAL_MS = 20;
 /** Weights of a new sample. They average out the mount's vibration over one attitude interval, and over 1 s. */
 const GYROSCOPE_SMOOTHING_WEIGHT = 0.3;
 const ACCELEROMETER_SMOOTHING_WEIGHT = 0.05;
-
-const DEGREES_PER_RADIAN = 180 / Math.PI;
 
 /** In the phone's axes: x to the right and y to the top in portrait, z out of the screen. */
 interface Vector {
@@ -67,9 +66,9 @@ function computeReading(up: Vector, rotationRadPerS: Vector): MotionReading {
     rotationRadPerS.y * up.y +
     rotationRadPerS.z * up.z;
   return {
-    pitchDeg: Math.atan2(-up.z, Math.hypot(up.x, up.y)) * DEGREES_PER_RADIAN,
-    rollDeg: Math.atan2(topSign * up.y, Math.abs(up.x)) * DEGREES_PER_RADIAN,
-    yawRateDegPerS: yawRateRadPerS * DEGREES_PER_RADIAN,
+    pitchDeg: toDegrees(Math.atan2(-up.z, Math.hypot(up.x, up.y))),
+    rollDeg: toDegrees(Math.atan2(topSign * up.y, Math.abs(up.x))),
+    yawRateDegPerS: toDegrees(yawRateRadPerS),
   };
 }
 

@@ -1,6 +1,7 @@
 import {useState, type ReactElement, type ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {computeCoverScale, FRAME_SIZE, type Size} from './frameGeometry';
+import type {Size} from '../../helpers/frameProjection';
+import {computeCoverScale, FRAME_SIZE} from './frameGeometry';
 
 /** Gives its children a box of FRAME_SIZE's aspect that covers the parent, centred. */
 export function CoverBox({children}: {children: ReactNode}): ReactElement {

@@ -5,12 +5,13 @@ import {
   isResizerAvailable,
   type Resizer,
 } from 'react-native-vision-camera-resizer';
+import type {Size} from '../../helpers/frameProjection';
 import {
   BAND_VALUE_COUNT,
   BAND_WIDTH_PX,
   CHANNEL_COUNT,
 } from '../../vision/band';
-import {computeCoverScale, FRAME_SIZE, type Size} from './frameGeometry';
+import {computeCoverScale, FRAME_SIZE} from './frameGeometry';
 
 const RESIZED_SIZE: Size = {
   width: BAND_WIDTH_PX,

@@ -1,4 +1,5 @@
 import type {FocusOptions, Point} from 'react-native-vision-camera';
+import {clamp} from '../../monitor/math';
 import type {FrameConfig} from '../../vision/types';
 import {FRAME_SIZE} from './frameGeometry';
 
@@ -26,7 +27,7 @@ function findFocusPoint({leadBox, horizonRowPx}: FrameConfig): Point {
   const row = horizonRowPx ?? FRAME_SIZE.height / 2;
   return {
     x: FRAME_SIZE.width / 2,
-    y: Math.min(Math.max(row, 0), FRAME_SIZE.height),
+    y: clamp(row, 0, FRAME_SIZE.height),
   };
 }
 

@@ -1,10 +1,6 @@
 import type {Frame} from 'react-native-vision-camera';
+import type {Size} from '../../helpers/frameProjection';
 import type {CameraIntrinsics} from '../../vision/types';
-
-export interface Size {
-  width: number;
-  height: number;
-}
 
 /**
  * The analysed frame is the centred 16:9 part of the camera's picture. The preview
