@@ -48,18 +48,23 @@ function findStep(motions: OwnMotion[], timestampMs: number): Attitude | null {
   const stepStartMs = stepEndMs - STEP_DURATION_MS;
   const earlier = motions.filter(motion => motion.timestampMs <= stepStartMs);
   const later = motions.filter(motion => motion.timestampMs >= stepEndMs);
+  const lastBefore = earlier.at(-1);
+  const [firstAfter] = later;
   // Across a pause in the frames, a hill would look like a step.
   if (
-    earlier.length === 0 ||
-    later[0].timestampMs - earlier[earlier.length - 1].timestampMs >
-      2 * STEP_DURATION_MS
+    lastBefore === undefined ||
+    firstAfter.timestampMs - lastBefore.timestampMs > 2 * STEP_DURATION_MS
   ) {
     return null;
   }
+  const suddenDeg = computeAngleBetween(lastBefore, firstAfter);
+  if (suddenDeg < MIN_SUDDEN_RATIO * MIN_STEP_DEG) {
+    return null;
+  }
+
   const before = summarizeAttitudes(earlier);
   const after = summarizeAttitudes(later);
   const stepDeg = computeAngleBetween(before, after);
-  const suddenDeg = computeAngleBetween(earlier[earlier.length - 1], later[0]);
   const isKnock =
     stepDeg >= MIN_STEP_DEG &&
     suddenDeg >= MIN_SUDDEN_RATIO * stepDeg &&
