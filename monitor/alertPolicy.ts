@@ -2,9 +2,9 @@ import {FAST_CLOSING_MPS} from './bannerState';
 import {computeSmoothingWeight, interpolate} from './math';
 import type {GapSample} from './types';
 
-export const MIN_ALERT_INTERVAL_MS = 20_000;
-export const ALERT_WINDOW_MS = 600_000;
-export const MAX_ALERTS_PER_WINDOW = 6;
+const MIN_ALERT_INTERVAL_MS = 20_000;
+const ALERT_WINDOW_MS = 600_000;
+const MAX_ALERTS_PER_WINDOW = 6;
 /** A steady short gap may spend only this many, which leaves the rest for a braking lead. */
 const MAX_SPENT_ALERTS_FOR_STEADY_GAP = 3;
 const STEADY_GAP_DELAY_MS = 3000;

@@ -3,7 +3,11 @@ import {createSceneState, createVehicle} from '../dev/simulation/scene';
 
 const NOISE_SEEDS = createNoiseSeeds(10);
 
-function approach(getDistanceM, overrides = {}, vehicleOverrides = {}) {
+function createApproachScene(
+  getDistanceM,
+  overrides = {},
+  vehicleOverrides = {},
+) {
   return elapsedS =>
     createSceneState({
       vehicles: [createVehicle(getDistanceM(elapsedS), vehicleOverrides)],
@@ -44,17 +48,20 @@ describe('a stopped car that appears 75 m ahead at 20 m/s', () => {
   ])(
     'alerts at least 2.1 s before collision %s',
     (_description, overrides, options) => {
-      const alertS = findLatestFirstAlert(approach(getDistanceM, overrides), {
-        durationS: 3,
-        ...options,
-      });
+      const alertS = findLatestFirstAlert(
+        createApproachScene(getDistanceM, overrides),
+        {
+          durationS: 3,
+          ...options,
+        },
+      );
       expect(COLLISION_S - alertS).toBeGreaterThanOrEqual(2.1);
     },
   );
 });
 
 it('alerts at least 2.4 s before collision when the lead brakes at 0.3 g', () => {
-  const scene = approach(
+  const scene = createApproachScene(
     elapsedS => 30 - 1.47 * Math.max(elapsedS - 5, 0) ** 2,
   );
   const collisionS = 5 + Math.sqrt(30 / 1.47);
@@ -65,14 +72,14 @@ it('alerts at least 2.4 s before collision when the lead brakes at 0.3 g', () =>
 
 it('alerts at least 3 s before collision with a slower lead', () => {
   const alertS = findLatestFirstAlert(
-    approach(elapsedS => 75 - 11 * elapsedS),
+    createApproachScene(elapsedS => 75 - 11 * elapsedS),
     {durationS: 6},
   );
   expect(75 / 11 - alertS).toBeGreaterThanOrEqual(3);
 });
 
 it('alerts once for two minutes of tailgating, and again when the lead brakes', () => {
-  const scene = approach(
+  const scene = createApproachScene(
     elapsedS => 22 - 1.47 * Math.max(elapsedS - 120, 0) ** 2,
     {speedMps: 25},
   );
@@ -84,7 +91,7 @@ it('alerts once for two minutes of tailgating, and again when the lead brakes', 
 });
 
 it('does not alert on box noise at a steady gap', () => {
-  const scene = approach(() => 38);
+  const scene = createApproachScene(() => 38);
   expect(
     NOISE_SEEDS.flatMap(
       noise => monitorDrive(scene, {durationS: 30, noise}).alertTimesS,
@@ -93,7 +100,7 @@ it('does not alert on box noise at a steady gap', () => {
 });
 
 it('does not take a change of lead for closing', () => {
-  const scene = approach(elapsedS => (elapsedS < 3 ? 60 : 27));
+  const scene = createApproachScene(elapsedS => (elapsedS < 3 ? 60 : 27));
   const rates = monitorDrive(scene, {durationS: 6}).samples.map(
     sample => sample.closingRateMps,
   );
@@ -118,7 +125,7 @@ it('does not take a change of label for closing', () => {
 
 describe('a stopped car at 8 m/s', () => {
   function findAlertDistance(overrides, vehicleOverrides) {
-    const scene = approach(
+    const scene = createApproachScene(
       elapsedS => 45 - 8 * elapsedS,
       {speedMps: 8, ...overrides},
       vehicleOverrides,
@@ -169,7 +176,7 @@ describe('patch alignment', () => {
 
   function findMaxRateError(mapFrame) {
     const noise = {seed: 5, edgeSigmaPx: 1.5, dropoutRatio: 0};
-    const samples = monitorDrive(approach(getDistanceM), {
+    const samples = monitorDrive(createApproachScene(getDistanceM), {
       durationS: 10,
       noise,
       mapFrame,
@@ -192,7 +199,7 @@ describe('patch alignment', () => {
         ? aligned
         : {...aligned, observation: {...aligned.observation, detections: []}};
     };
-    const {samples} = monitorDrive(approach(getDistanceM), {
+    const {samples} = monitorDrive(createApproachScene(getDistanceM), {
       durationS: 5,
       mapFrame,
     });

@@ -4,7 +4,7 @@ import {createDriveAggregator} from './driveAggregator';
 const SAMPLE = {gapS: 1.5, confidence: 'high', speedMps: 20, alertFired: false};
 
 /** Each segment is [durationS, sample fields]. */
-function aggregate(segments, frameRateHz = 10) {
+function aggregateSegments(segments, frameRateHz = 10) {
   const aggregator = createDriveAggregator(2);
   const samples = segments.flatMap(([durationS, fields]) =>
     Array(durationS * frameRateHz).fill(fields),
@@ -19,7 +19,7 @@ function aggregate(segments, frameRateHz = 10) {
   return aggregator.getTotals();
 }
 
-function aggregateAt(timestampsMs) {
+function aggregateTimestamps(timestampsMs) {
   const aggregator = createDriveAggregator(2);
   timestampsMs.forEach(timestampMs =>
     timestampMs === 'pause'
@@ -35,7 +35,7 @@ it.each([5, 10])('totals a drive by time at %d Hz', frameRateHz => {
     [20, {gapS: 2.6, confidence: 'low'}],
     [5, {confidence: 'none'}],
   ];
-  expect(aggregate(segments, frameRateHz)).toEqual({
+  expect(aggregateSegments(segments, frameRateHz)).toEqual({
     durationS: expect.closeTo(35),
     distanceDrivenM: expect.closeTo(700),
     medianGapS: 2.6,
@@ -54,31 +54,36 @@ it.each([
   [4, 8],
   [60, 8],
 ])('puts %d s in bin %d', (gapS, binIndex) => {
-  expect(aggregate([[1, {gapS}]]).histogram[binIndex]).toBeCloseTo(1);
+  expect(aggregateSegments([[1, {gapS}]]).histogram[binIndex]).toBeCloseTo(1);
 });
 
 it('does not count a gap at the threshold as below it', () => {
-  expect(aggregate([[1, {gapS: 2}]]).belowThresholdS).toBe(0);
+  expect(aggregateSegments([[1, {gapS: 2}]]).belowThresholdS).toBe(0);
 });
 
 it('has no median without a measured sample', () => {
-  expect(aggregate([[5, {confidence: 'none'}]]).medianGapS).toBeNull();
+  expect(aggregateSegments([[5, {confidence: 'none'}]]).medianGapS).toBeNull();
 });
 
 it('counts alerts', () => {
-  expect(aggregate([[1, {alertFired: true}]], 2).alertsFired).toBe(2);
+  expect(aggregateSegments([[1, {alertFired: true}]], 2).alertsFired).toBe(2);
 });
 
 it('leaves out paused time', () => {
-  expect(aggregateAt([0, 500, 'pause', 60_000, 60_500]).durationS).toBe(1);
+  expect(aggregateTimestamps([0, 500, 'pause', 60_000, 60_500]).durationS).toBe(
+    1,
+  );
 });
 
 it('counts a stall as duration, but only its first second as measured', () => {
-  expect(aggregateAt([0, 10_000])).toMatchObject({durationS: 10, measuredS: 1});
+  expect(aggregateTimestamps([0, 10_000])).toMatchObject({
+    durationS: 10,
+    measuredS: 1,
+  });
 });
 
 it('counts no time twice when a timestamp goes back', () => {
-  expect(aggregateAt([0, 500, 250, 1000]).durationS).toBe(1);
+  expect(aggregateTimestamps([0, 500, 250, 1000]).durationS).toBe(1);
 });
 
 describe('for any samples', () => {
@@ -129,7 +134,7 @@ describe('for any samples', () => {
         const expectedS = [...gapsS].sort((first, second) => first - second)[
           Math.ceil(gapsS.length / 2) - 1
         ];
-        const {medianGapS} = aggregate(
+        const {medianGapS} = aggregateSegments(
           gapsS.map(gapS => [1, {gapS}]),
           1,
         );

@@ -18,7 +18,7 @@ import {
 import {SCENES} from '../dev/simulation/scenes';
 import {transformBox} from '../vision/box';
 
-function follow(vehicle, overrides = {}) {
+function followVehicle(vehicle, overrides = {}) {
   return () => createSceneState({vehicles: [vehicle], ...overrides});
 }
 
@@ -39,18 +39,22 @@ function mapDetections(mapDetection) {
 
 describe('distance', () => {
   it('is within 4 % for a typical car at any distance, lane position and mount', () => {
-    const inRange = (min, max) => fc.double({min, max, noNaN: true});
+    const createRangeArbitrary = (min, max) =>
+      fc.double({min, max, noNaN: true});
     fc.assert(
       fc.property(
-        inRange(8, 60),
-        inRange(-1, 1),
-        inRange(1, 1.5),
-        inRange(-6, 6),
+        createRangeArbitrary(8, 60),
+        createRangeArbitrary(-1, 1),
+        createRangeArbitrary(1, 1.5),
+        createRangeArbitrary(-6, 6),
         (distanceM, lateralOffsetM, heightM, pitchDeg) => {
           const mount = {...DEFAULT_MOUNT, heightM, pitchDeg};
-          const scene = follow(createVehicle(distanceM, {lateralOffsetM}), {
-            mount,
-          });
+          const scene = followVehicle(
+            createVehicle(distanceM, {lateralOffsetM}),
+            {
+              mount,
+            },
+          );
           const measuredM = measureDistance(scene, {
             calibration: createCalibration(mount),
           });
@@ -67,7 +71,9 @@ describe('distance', () => {
         fc.integer({min: 10, max: 60}),
         fc.double({min: -3, max: 3, noNaN: true}),
         (distanceM, rollDeg) => {
-          const scene = follow(createVehicle(distanceM, {lateralOffsetM: 1}));
+          const scene = followVehicle(
+            createVehicle(distanceM, {lateralOffsetM: 1}),
+          );
           // The detector's box of a rounded outline moves with roll and keeps its size.
           const rollRad = (rollDeg * Math.PI) / 180;
           const rollBoxes = mapDetections(detection => {
@@ -104,7 +110,9 @@ describe('distance', () => {
     ['a motorcycle', {label: 'motorcycle'}],
   ])('is within 10 %% for %s', (_description, vehicle) => {
     expect(
-      Math.abs(measureDistance(follow(createVehicle(35, vehicle))) / 35 - 1),
+      Math.abs(
+        measureDistance(followVehicle(createVehicle(35, vehicle))) / 35 - 1,
+      ),
     ).toBeLessThan(0.1);
   });
 
@@ -158,7 +166,7 @@ describe('distance', () => {
           ),
         ),
       }))(frame);
-    const drive = monitorDrive(follow(createVehicle(30)), {
+    const drive = monitorDrive(followVehicle(createVehicle(30)), {
       durationS: 30,
       mapFrame,
     });
@@ -178,28 +186,31 @@ describe('distance', () => {
 });
 
 describe('a track', () => {
-  const withScore = score =>
+  const replaceScores = score =>
     mapDetections(detection => ({...detection, score}));
 
   it('does not start from a far box with a low score', () => {
     expect(
-      measureDistance(follow(createVehicle(30)), {mapFrame: withScore(0.4)}),
+      measureDistance(followVehicle(createVehicle(30)), {
+        mapFrame: replaceScores(0.4),
+      }),
     ).toBeNull();
   });
 
   it('starts from a near box with a low score', () => {
     expect(
-      measureDistance(follow(createVehicle(8)), {mapFrame: withScore(0.4)}),
+      measureDistance(followVehicle(createVehicle(8)), {
+        mapFrame: replaceScores(0.4),
+      }),
     ).toBeCloseTo(8, 0);
   });
 
   it('continues at a low score', () => {
     const mapFrame = (frame, index) =>
-      index === 0 ? frame : withScore(0.4)(frame);
-    expect(measureDistance(follow(createVehicle(30)), {mapFrame})).toBeCloseTo(
-      30,
-      0,
-    );
+      index === 0 ? frame : replaceScores(0.4)(frame);
+    expect(
+      measureDistance(followVehicle(createVehicle(30)), {mapFrame}),
+    ).toBeCloseTo(30, 0);
   });
 
   it('coasts for 0.6 s without detections', () => {
@@ -213,7 +224,7 @@ describe('a track', () => {
 
   it('survives a bump that moves the box by its own height', () => {
     const scene = elapsedS =>
-      follow(createVehicle(50), {
+      followVehicle(createVehicle(50), {
         mount: {...DEFAULT_MOUNT, pitchDeg: elapsedS < 2 ? -1 : 1},
       })();
     expect(

@@ -41,10 +41,7 @@ export function predictFilter(
 }
 
 /** Returns the residual's variance, enlarged so that an outlier has bounded influence. */
-export function computeRobustVariance(
-  residual: number,
-  variance: number,
-): number {
+function computeRobustVariance(residual: number, variance: number): number {
   return Math.max(variance, (residual / OUTLIER_SIGMA_COUNT) ** 2);
 }
 
