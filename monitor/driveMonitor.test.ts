@@ -138,3 +138,24 @@ describe('after a pause', () => {
     ).toHaveLength(6);
   });
 });
+
+describe('a frame with a wrong timestamp', () => {
+  const frames = simulateDrive(SCENES.approaches, {durationS: 4});
+
+  it('does not repeat an alert when it is repeated', () => {
+    const monitor = createSceneMonitor();
+    const outputs = frames.flatMap(frame => [
+      feedFrame(monitor, frame),
+      feedFrame(monitor, frame),
+    ]);
+    expect(outputs.filter(output => output.sample.alertFired)).toHaveLength(1);
+  });
+
+  it('does not block later frames when it is far in the future', () => {
+    const monitor = createSceneMonitor();
+    monitor.processFrame({...frames[0].observation, timestampMs: 1e12});
+    expect(
+      frames.map(frame => feedFrame(monitor, frame)).at(-1).sample.state,
+    ).toBe('closingFast');
+  });
+});

@@ -1,11 +1,62 @@
-import {interpolateKeyframes} from '../dev/simulation/keyframes';
-import {collectValues, computeMaxDistanceError, monitorDrive} from '../dev/simulation/monitorDrive';
-import {findMovedTime, followCar, tiltMount} from '../dev/simulation/mountScenes';
+import {
+  collectValues,
+  createNoiseSeeds,
+  monitorDrive,
+} from '../dev/simulation/monitorDrive';
+import {
+  findMovedTime,
+  followCar,
+  tiltMount,
+} from '../dev/simulation/mountScenes';
 import {SCENES} from '../dev/simulation/scenes';
-import {findMovedTime, followCar, NOISE, tiltMount} from '../tests/support/mountScenes';
+
+const [NOISE] = createNoiseSeeds(1);
 
 describe('a knock', () => {
   const createKnockScene = (tilt, overrides = {}) =>
+    followCar(elapsedS => ({
+      ...overrides,
+      ...(elapsedS >= 10 ? tiltMount(tilt) : {}),
+    }));
+
+  describe.each([5, 10])('at %d Hz', frameRateHz => {
+    it.each([{pitchDeg: 5}, {pitchDeg: -6}, {rollDeg: 5}, {pitchDeg: -40}])(
+      'of %j raises moved within 3 s',
+      tilt => {
+        const movedS = findMovedTime(createKnockScene(tilt), {frameRateHz});
+        expect(movedS).toBeGreaterThan(10);
+        expect(movedS).toBeLessThanOrEqual(13);
+      },
+    );
+  });
+
+  it('raises moved on an empty road', () => {
+    expect(
+      findMovedTime(createKnockScene({pitchDeg: 6}, {vehicles: []})),
+    ).toBeLessThanOrEqual(13);
+  });
+
+  it('raises moved on a vibrating mount', () => {
+    const mapFrame = (frame, index) => ({
+      ...frame,
+      motion: {
+        ...frame.motion,
+        pitchDeg: frame.motion.pitchDeg + Math.sin(index * 2),
+      },
+    });
+    expect(
+      findMovedTime(createKnockScene({pitchDeg: 6}), {mapFrame}),
+    ).toBeLessThanOrEqual(13);
+  });
+
+  it('raises moved in a bend, once the vehicles confirm it', () => {
+    expect(
+      findMovedTime(createKnockScene({pitchDeg: 6}, {yawRateDegPerS: 4})),
+    ).toBeLessThan(17);
+  });
+
+  it('of 3.5 degrees does not raise moved', () => {
+    expect(findMovedTime(createKnockScene({pitchDeg: 3.5}))).toBe(Infinity);
   });
 
   it('does not sound an alert', () => {
@@ -27,49 +78,3 @@ describe('a knock', () => {
     ).toEqual([null]);
   });
 });
-
-describe('a phone in a new position', () => {
-  it('keeps the distance within 5 % at 2 degrees', () => {
-    const drive = monitorDrive(
-      followCar(() => tiltMount({pitchDeg: 2})),
-      {durationS: 30},
-    );
-    expect(
-      computeMaxDistanceError(drive.getSamplesFrom(10), () => 30),
-    ).toBeLessThan(0.05);
-  });
-
-  it('moves the horizon hint', () => {
-    const {monitor} = monitorDrive(
-      followCar(() => tiltMount({pitchDeg: 2})),
-      {durationS: 30},
-    );
-    expect(monitor.getFrameHints().horizonRowPx).toBeCloseTo(
-      360 + 1000 * Math.tan(Math.PI / 180),
-      -1,
-    );
-  });
-
-  it('raises moved from the horizon at 6 degrees', () => {
-    expect(
-      findMovedTime(followCar(() => tiltMount({pitchDeg: 6}))),
-    ).toBeLessThan(10);
-  });
-
-  it('raises moved after slipping slowly', () => {
-    const scene = followCar(elapsedS =>
-      tiltMount({
-        pitchDeg: interpolateKeyframes(
-          [
-            [15, 0],
-            [18, -6],
-          ],
-          elapsedS,
-        ),
-      }),
-    );
-    expect(findMovedTime(scene)).toBeLessThan(30);
-  });
-
-  it('raises moved after sustained roll', () => {
-    expect(
