@@ -186,28 +186,25 @@ describe('distance', () => {
 });
 
 describe('a track', () => {
-  const replaceScores = score =>
-    mapDetections(detection => ({...detection, score}));
+  const lowerScores = mapDetections(detection => ({...detection, score: 0.4}));
 
   it('does not start from a far box with a low score', () => {
     expect(
       measureDistance(followVehicle(createVehicle(30)), {
-        mapFrame: replaceScores(0.4),
+        mapFrame: lowerScores,
       }),
     ).toBeNull();
   });
 
   it('starts from a near box with a low score', () => {
     expect(
-      measureDistance(followVehicle(createVehicle(8)), {
-        mapFrame: replaceScores(0.4),
-      }),
+      measureDistance(followVehicle(createVehicle(8)), {mapFrame: lowerScores}),
     ).toBeCloseTo(8, 0);
   });
 
   it('continues at a low score', () => {
     const mapFrame = (frame, index) =>
-      index === 0 ? frame : replaceScores(0.4)(frame);
+      index === 0 ? frame : lowerScores(frame);
     expect(
       measureDistance(followVehicle(createVehicle(30)), {mapFrame}),
     ).toBeCloseTo(30, 0);
