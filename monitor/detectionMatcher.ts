@@ -22,8 +22,7 @@ function isSimilarSize(first: Box, second: Box): boolean {
 
 /** Braking tilts the pitch reading without moving the image, so a box may also match without that shift. */
 function computeOverlap({box, pitchShiftPx}: Track, detectedBox: Box): number {
-  const isSameColumn = box[0] < detectedBox[2] && detectedBox[0] < box[2];
-  return isSameColumn && isSimilarSize(box, detectedBox)
+  return isSimilarSize(box, detectedBox)
     ? Math.max(
         computeIou(box, detectedBox),
         computeIou(transformBox(box, 1, 0, -pitchShiftPx), detectedBox),
@@ -38,8 +37,11 @@ export function matchDetections(
 ): Map<Detection, Track> {
   const pairs: {track: Track; detection: Detection; iou: number}[] = [];
   for (const track of tracks) {
+    const [left, , right] = track.box;
     for (const detection of detections) {
-      const iou = computeOverlap(track, detection.box);
+      const {box} = detection;
+      const isAside = box[0] >= right || box[2] <= left;
+      const iou = isAside ? 0 : computeOverlap(track, box);
       if (iou >= MIN_MATCH_IOU) {
         pairs.push({track, detection, iou});
       }

@@ -52,7 +52,8 @@ function classifyCell(
   const train = scores[offset + 3];
   const truck = scores[offset + 4];
   // A truck's rear splits its score between classes, so they count by their L2 norm.
-  const score = Math.min(1, Math.hypot(car, bus, train, truck));
+  const norm = Math.sqrt(car * car + bus * bus + train * train + truck * truck);
+  const score = Math.min(1, norm);
   if (motorcycle > score) {
     return {label: 'motorcycle', score: Math.min(1, motorcycle)};
   }
@@ -106,31 +107,48 @@ function averageBoxes(voters: Detection[]): Box {
   return [left / total, top / total, right / total, bottom / total];
 }
 
-/** Non-maximum suppression across classes, with box voting. */
-function suppressOverlaps(candidates: Detection[]): Detection[] {
+/** The best candidate of one vehicle, and the candidates that vote on its box. */
+interface Cluster extends Detection {
+  voters: Detection[];
+}
+
+/** Returns whether one of clusters suppresses candidate, which then votes if it is near enough. */
+function joinCluster(clusters: Cluster[], candidate: Detection): boolean {
   'worklet';
-  const detections: Detection[] = [];
-  let remaining = candidates.sort((a, b) => b.score - a.score);
-  while (remaining.length > 0 && remaining[0].score >= MIN_DETECTION_SCORE) {
-    const best = remaining[0];
-    const [left, , right] = best.box;
-    const voters = [best];
-    const others: Detection[] = [];
-    for (let index = 1; index < remaining.length; index++) {
-      const candidate = remaining[index];
-      const {box} = candidate;
-      const isAside = box[0] >= right || box[2] <= left;
-      const iou = isAside ? 0 : computeIou(best.box, box);
-      if (iou <= SUPPRESSION_IOU) {
-        others.push(candidate);
-      } else if (iou > VOTING_IOU) {
-        voters.push(candidate);
-      }
+  const left = candidate.box[0];
+  const right = candidate.box[2];
+  for (let index = 0; index < clusters.length; index++) {
+    const {box} = clusters[index];
+    if (box[0] >= right || box[2] <= left) {
+      continue;
     }
-    detections.push({...best, box: averageBoxes(voters)});
-    remaining = others;
+    const iou = computeIou(box, candidate.box);
+    if (iou > VOTING_IOU) {
+      clusters[index].voters.push(candidate);
+    }
+    if (iou > SUPPRESSION_IOU) {
+      return true;
+    }
   }
-  return detections;
+  return false;
+}
+
+/** Non-maximum suppression across classes. */
+function clusterCandidates(candidates: Detection[]): Cluster[] {
+  'worklet';
+  const clusters: Cluster[] = [];
+  candidates.sort((a, b) => b.score - a.score);
+  for (let index = 0; index < candidates.length; index++) {
+    const candidate = candidates[index];
+    if (
+      !joinCluster(clusters, candidate) &&
+      candidate.score >= MIN_DETECTION_SCORE
+    ) {
+      const {box, label, score} = candidate;
+      clusters.push({box, label, score, voters: [candidate]});
+    }
+  }
+  return clusters;
 }
 
 /** Returns one detection per vehicle, best first, in frame pixels and clipped to cropBox. */
@@ -142,16 +160,19 @@ export function decodeDetections(
   const [left, top, right, bottom] = cropBox;
   const scaleX = (right - left) / BAND_WIDTH_PX;
   const scaleY = (bottom - top) / BAND_HEIGHT_PX;
-  return suppressOverlaps(decodeCandidates(outputs)).map(
-    ({box, label, score}) => ({
-      box: [
-        left + box[0] * scaleX,
-        top + box[1] * scaleY,
-        left + box[2] * scaleX,
-        top + box[3] * scaleY,
-      ],
-      label,
-      score,
-    }),
+  return clusterCandidates(decodeCandidates(outputs)).map(
+    ({voters, label, score}) => {
+      const box = averageBoxes(voters);
+      return {
+        box: [
+          left + box[0] * scaleX,
+          top + box[1] * scaleY,
+          left + box[2] * scaleX,
+          top + box[3] * scaleY,
+        ],
+        label,
+        score,
+      };
+    },
   );
 }

@@ -3,7 +3,9 @@ import {
   createBand,
   createModelOutputs,
   encodeDetection,
+  paintBox,
   paintVehicle,
+  ROAD_LUMA,
 } from '../dev/recording/syntheticBand';
 import {computeIou, transformBox} from './box';
 import {analyzeFrame, createVisionState, planFrame} from './frameAnalysis';
@@ -28,20 +30,25 @@ function createPlan(state, timestampMs, config = {}) {
   });
 }
 
-/** A frame's `box` is the only vehicle; null shows an empty road. */
+/** A frame's `box` is the only vehicle; null shows an empty road. `hiddenBox` is painted over as road. */
 function analyzeFrames(frames, state = createVisionState()) {
-  return frames.map(({timestampMs, box = null, isMissed, ...config}) => {
-    const plan = createPlan(state, timestampMs, config);
-    const pixels = createBand();
-    const outputs = plan.shouldRunDetector ? createModelOutputs() : null;
-    if (box) {
-      paintVehicle(pixels, box);
-    }
-    if (box && outputs && !isMissed) {
-      encodeDetection(outputs, box);
-    }
-    return analyzeFrame(state, plan, pixels, outputs);
-  });
+  return frames.map(
+    ({timestampMs, box = null, hiddenBox, isMissed, ...config}) => {
+      const plan = createPlan(state, timestampMs, config);
+      const pixels = createBand();
+      const outputs = plan.shouldRunDetector ? createModelOutputs() : null;
+      if (box) {
+        paintVehicle(pixels, box);
+      }
+      if (hiddenBox) {
+        paintBox(pixels, hiddenBox, () => ROAD_LUMA);
+      }
+      if (box && outputs && !isMissed) {
+        encodeDetection(outputs, box);
+      }
+      return analyzeFrame(state, plan, pixels, outputs);
+    },
+  );
 }
 
 /** Frames at 10 Hz whose config holds the previous frame's box, as the monitor's does. */
@@ -74,6 +81,29 @@ describe('the detector schedule', () => {
     const state = createVisionState();
     createPlan(state, 0);
     expect(createPlan(state, 100).shouldRunDetector).toBe(true);
+  });
+});
+
+describe('the statistics', () => {
+  /** The band's luma is its timestamp in seconds, so meanLuma tells when it was measured. */
+  function findMeasurementTimes(timestampsMs) {
+    const state = createVisionState();
+    return timestampsMs.map(timestampMs => {
+      const plan = createPlan(state, timestampMs);
+      const outputs = plan.shouldRunDetector ? createModelOutputs() : null;
+      const pixels = createBand(timestampMs / 1000);
+      const {statistics} = analyzeFrame(state, plan, pixels, outputs);
+      return Math.round(1000 * statistics.meanLuma);
+    });
+  }
+
+  it.each([
+    ['between detections at 10 Hz', [0, 100, 200, 300], [0, 100, 100, 300]],
+    ['on every second frame at 5 Hz', [0, 200, 400, 600], [0, 0, 400, 400]],
+    ['after a gap', [0, 700], [0, 700]],
+    ['after a clock reset', [900, 0], [900, 0]],
+  ])('are measured %s', (_, timestampsMs, expected) => {
+    expect(findMeasurementTimes(timestampsMs)).toEqual(expected);
   });
 });
 
@@ -119,6 +149,13 @@ describe('the lead alignment', () => {
   it('is null while a wiper hides the lead', () => {
     const frames = createLeadFrames(6);
     frames[5].box = null;
+    expect(getLastAlignment(frames)).toBeNull();
+  });
+
+  it('does not jump to a partial match nearby', () => {
+    const frames = createLeadFrames(2);
+    frames[1].box = transformBox(BOX, 1, 16, 0);
+    frames[1].hiddenBox = [312, 100, 360, 110];
     expect(getLastAlignment(frames)).toBeNull();
   });
 

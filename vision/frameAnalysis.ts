@@ -13,11 +13,14 @@ import type {
   FrameInfo,
   FrameObservation,
   FramePlan,
+  ImageStatistics,
   ModelOutputs,
 } from './types';
 
 /** Selects every second frame at 10 Hz and every frame at 5 Hz, with 50 ms of jitter either way. */
 const MIN_DETECTION_INTERVAL_MS = 150;
+/** Covers one frame at 5 Hz, with 50 ms of jitter. */
+const MAX_STATISTICS_AGE_MS = 250;
 
 /** What one frame leaves for the next. The caller owns one per camera session. */
 export interface VisionState {
@@ -25,6 +28,8 @@ export interface VisionState {
   lastDetectionMs: number;
   leadFollower: LeadFollowerState;
   rain: RainState;
+  statistics: ImageStatistics | null;
+  lastStatisticsMs: number;
 }
 
 export function createVisionState(): VisionState {
@@ -34,6 +39,8 @@ export function createVisionState(): VisionState {
     lastDetectionMs: -Infinity,
     leadFollower: {trackId: null, keyframes: []},
     rain: {countsByTileRow: [], nextTileRow: 0},
+    statistics: null,
+    lastStatisticsMs: -Infinity,
   };
 }
 
@@ -48,6 +55,23 @@ function assertLength(
       `Expected ${name} of length ${expectedLength}, received ${values.length}`,
     );
   }
+}
+
+/** Conditions change slowly, so a frame that also decodes detections reuses recent statistics. */
+function updateStatistics(
+  state: VisionState,
+  timestampMs: number,
+  pixels: Float32Array,
+  hasDetections: boolean,
+): ImageStatistics {
+  'worklet';
+  const ageMs = timestampMs - state.lastStatisticsMs;
+  const isRecent = ageMs >= 0 && ageMs <= MAX_STATISTICS_AGE_MS;
+  if (state.statistics === null || !isRecent || !hasDetections) {
+    state.statistics = computeImageStatistics(pixels, state.rain);
+    state.lastStatisticsMs = timestampMs;
+  }
+  return state.statistics;
 }
 
 /** The step before inference. It does not change state. */
@@ -89,7 +113,7 @@ export function analyzeFrame(
     camera,
     cropBox: crop.box,
     detections,
-    statistics: computeImageStatistics(pixels, state.rain),
+    statistics: updateStatistics(state, timestampMs, pixels, outputs !== null),
     leadAlignment: followLead(state.leadFollower, plan, band, detections),
   };
 }

@@ -13,18 +13,22 @@ import type {Band, Box, Detection, FrameInfo, LeadAlignment} from './types';
 
 /** For following from one frame to the next. */
 const COARSE_PATCH_SIZE = 16;
-const COARSE_TOLERANCE = 0.3;
-/** For measuring scale. */
-const FINE_PATCH_SIZE = 24;
-const FINE_TOLERANCE = 0.1;
+const COARSE_CRITERIA = {tolerance: 0.3, maxIterationCount: 3};
+/** For measuring scale. It starts from the coarse result, so it needs fewer iterations. */
+const FINE_PATCH_SIZE = 22;
+const FINE_CRITERIA = {tolerance: 0.1, maxIterationCount: 2};
 /** The outline says most about scale, so a patch reaches just past the box. */
 const REGION_SCALE = 1.15;
 /** Keeps a keyframe for 0.5 s, with 50 ms of jitter. */
 const MAX_KEYFRAME_AGE_MS = 550;
 const MAX_KEYFRAME_COUNT = 8;
 const MIN_CORRELATION = 0.8;
+/** The best of a search's many positions can exceed MIN_CORRELATION by chance, as on a wiper. */
+const MIN_SEARCH_CORRELATION = 0.85;
 /** A match this good cannot be a neighbouring optimum, so no search is needed. */
 const CERTAIN_CORRELATION = 0.9;
+/** A search that ends this near the first match, within about a sample, confirms it. */
+const CONFIRMING_IOU = 0.75;
 const MIN_LEAD_IOU = 0.3;
 
 interface Keyframe {
@@ -71,15 +75,30 @@ function findKeyframe(
   band: Band,
 ): PatchMatch | null {
   'worklet';
-  const match = alignPatch(coarsePatch, band, region, COARSE_TOLERANCE);
-  return match !== null && match.correlation > CERTAIN_CORRELATION
-    ? match
-    : alignPatch(
-        coarsePatch,
-        band,
-        searchPatch(coarsePatch, band, region),
-        COARSE_TOLERANCE,
-      );
+  const match = alignPatch(coarsePatch, band, region, COARSE_CRITERIA);
+  if (match !== null && match.correlation > CERTAIN_CORRELATION) {
+    return match;
+  }
+  const foundRegion = searchPatch(coarsePatch, band, region);
+  if (
+    isMatch(match) &&
+    computeIou(match.region, foundRegion) > CONFIRMING_IOU
+  ) {
+    return match;
+  }
+  const foundMatch = alignPatch(
+    coarsePatch,
+    band,
+    foundRegion,
+    COARSE_CRITERIA,
+  );
+  const minCorrelation = Math.max(
+    MIN_SEARCH_CORRELATION,
+    match?.correlation ?? 0,
+  );
+  return foundMatch !== null && foundMatch.correlation > minCorrelation
+    ? foundMatch
+    : match;
 }
 
 function findDetection(detections: Detection[], leadBox: Box): Box | null {
@@ -117,7 +136,7 @@ function alignKeyframes(
     oldest.finePatch,
     band,
     oldest.latestRegion,
-    FINE_TOLERANCE,
+    FINE_CRITERIA,
   );
   const [reference, match] = isMatch(refined)
     ? [oldest, refined]

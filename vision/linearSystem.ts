@@ -13,10 +13,15 @@ export function solveLinearSystem(rows: number[][]): LinearSolution {
   'worklet';
   const size = rows.length;
   for (let pivot = 0; pivot < size; pivot++) {
-    for (let row = 0; row < size; row++) {
-      const factor = row === pivot ? 0 : rows[row][pivot] / rows[pivot][pivot];
-      for (let column = pivot; column <= size; column++) {
-        rows[row][column] -= factor * rows[pivot][column];
+    const pivotRow = rows[pivot];
+    for (let index = 0; index < size; index++) {
+      if (index === pivot) {
+        continue;
+      }
+      const row = rows[index];
+      const factor = row[pivot] / pivotRow[pivot];
+      for (let column = pivot + 1; column <= size; column++) {
+        row[column] -= factor * pivotRow[column];
       }
     }
   }

@@ -8,12 +8,15 @@ import {getBoxHeight, getBoxWidth} from './box';
 import type {Band, Box} from './types';
 
 /** A patch whose standard deviation is below one 8-bit level holds only noise. */
-const MIN_CONTRAST = 1 / 255;
+export const MIN_CONTRAST = 1 / 255;
 
-/** A square grid of brightness samples, row by row, with zero mean and unit variance. */
+/** A square grid of brightness samples, row by row. */
 export interface Patch {
   size: number;
   values: Float64Array;
+  mean: number;
+  /** The standard deviation of values. */
+  contrast: number;
 }
 
 interface Axis {
@@ -32,15 +35,26 @@ function computeAxis(
   pixelStride: number,
 ): Axis {
   'worklet';
-  const axis: Axis = {offsets: [], weights: []};
+  const offsets: number[] = [];
+  const weights: number[] = [];
+  const spacingPx = lengthPx / sampleCount;
+  const firstPosition = startPx + spacingPx / 2 - 0.5;
+  const lastPixelIndex = pixelCount - 1;
   for (let index = 0; index < sampleCount; index++) {
-    const center = startPx + ((index + 0.5) * lengthPx) / sampleCount;
-    const position = Math.min(Math.max(center - 0.5, 0), pixelCount - 1);
-    const pixelIndex = Math.min(Math.floor(position), pixelCount - 2);
-    axis.offsets.push(pixelIndex * pixelStride);
-    axis.weights.push(position - pixelIndex);
+    const position = firstPosition + index * spacingPx;
+    if (position >= lastPixelIndex) {
+      offsets[index] = (lastPixelIndex - 1) * pixelStride;
+      weights[index] = 1;
+    } else if (position > 0) {
+      const pixelIndex = Math.floor(position);
+      offsets[index] = pixelIndex * pixelStride;
+      weights[index] = position - pixelIndex;
+    } else {
+      offsets[index] = 0;
+      weights[index] = 0;
+    }
   }
-  return axis;
+  return {offsets, weights};
 }
 
 /** Samples region, in frame pixels, bilinearly. Returns null when it has no contrast. */
@@ -52,6 +66,7 @@ export function samplePatch(
   'worklet';
   const right = CHANNEL_COUNT;
   const down = BAND_WIDTH_PX * CHANNEL_COUNT;
+  const downRight = down + right;
   const scaleX = BAND_WIDTH_PX / getBoxWidth(cropBox);
   const scaleY = BAND_HEIGHT_PX / getBoxHeight(cropBox);
   const {offsets, weights} = computeAxis(
@@ -70,6 +85,7 @@ export function samplePatch(
   );
   const sampleCount = size * size;
   const values = new Float64Array(sampleCount);
+  let index = 0;
   let sum = 0;
   let squareSum = 0;
   for (let row = 0; row < size; row++) {
@@ -82,9 +98,9 @@ export function samplePatch(
       const lowerLeft = pixels[offset + down];
       const upper = upperLeft + weight * (pixels[offset + right] - upperLeft);
       const lower =
-        lowerLeft + weight * (pixels[offset + down + right] - lowerLeft);
+        lowerLeft + weight * (pixels[offset + downRight] - lowerLeft);
       const value = upper + rowWeight * (lower - upper);
-      values[row * size + column] = value;
+      values[index++] = value;
       sum += value;
       squareSum += value * value;
     }
@@ -92,11 +108,5 @@ export function samplePatch(
 
   const mean = sum / sampleCount;
   const contrast = Math.sqrt(squareSum / sampleCount - mean * mean);
-  if (!(contrast >= MIN_CONTRAST)) {
-    return null;
-  }
-  for (let index = 0; index < sampleCount; index++) {
-    values[index] = (values[index] - mean) / contrast;
-  }
-  return {size, values};
+  return contrast >= MIN_CONTRAST ? {size, values, mean, contrast} : null;
 }

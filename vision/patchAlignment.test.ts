@@ -22,7 +22,10 @@ function renderVehicle(box) {
 function alignWith(pixels) {
   const band = {pixels: renderVehicle(BOX), cropBox: BAND_BOX};
   const template = samplePatch(band, REGION, 24);
-  return alignPatch(template, {pixels, cropBox: BAND_BOX}, REGION, 0.1);
+  return alignPatch(template, {pixels, cropBox: BAND_BOX}, REGION, {
+    tolerance: 0.1,
+    maxIterationCount: 3,
+  });
 }
 
 const getScale = match => getBoxWidth(match.region) / getBoxWidth(REGION);

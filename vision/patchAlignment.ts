@@ -4,13 +4,19 @@ import {getBoxHeight, getBoxWidth, transformBox} from './box';
 import {samplePatch, type Patch} from './patch';
 import type {Band, Box} from './types';
 
-const MAX_ITERATION_COUNT = 3;
 /** In samples, at the patch's edge. */
 const MAX_STEP = 2;
 /** Neighbouring residuals are correlated, so the fit understates its error by about this factor. */
 const SIGMA_FACTOR = 5;
 /** Stopping at a tolerance leaves this much, however small the residual. */
 const MIN_SCALE_SIGMA = 0.002;
+
+/** Iteration stops at whichever comes first. */
+export interface StopCriteria {
+  /** The length of a step, in samples. */
+  tolerance: number;
+  maxIterationCount: number;
+}
 
 export interface PatchMatch {
   /** Where the template is in the band's frame. */
@@ -37,15 +43,14 @@ function correctSigma(
 
 /**
  * Refines initialRegion, which must be within about two samples, by
- * Gauss-Newton on shift and scale (Stein, Mano and Shashua, 2003), until a
- * step is under tolerance samples. Returns null when the band has nothing
- * there to align with.
+ * Gauss-Newton on shift and scale (Stein, Mano and Shashua, 2003). Returns
+ * null when the band has nothing there to align with.
  */
 export function alignPatch(
   template: Patch,
   band: Band,
   initialRegion: Box,
-  tolerance: number,
+  {tolerance, maxIterationCount}: StopCriteria,
 ): PatchMatch | null {
   'worklet';
   const {size} = template;
@@ -68,7 +73,7 @@ export function alignPatch(
       (damping * shiftX * getBoxWidth(region)) / size,
       (damping * shiftY * getBoxHeight(region)) / size,
     );
-    if (stepLength < tolerance || iteration === MAX_ITERATION_COUNT) {
+    if (stepLength < tolerance || iteration === maxIterationCount) {
       const scaleSigma = correctSigma(fitSigma, band, region, size);
       return {region, correlation, scaleSigma};
     }
