@@ -1,3 +1,4 @@
+import {clamp} from '../../monitor/math';
 import {
   BAND_HEIGHT_PX,
   BAND_VALUE_COUNT,
@@ -42,7 +43,7 @@ function computeTaps(
 ): Tap[] {
   return Array.from({length: tapCount}, (_, index) => {
     const center = startPx + ((index + 0.5) * (endPx - startPx)) / tapCount;
-    const position = Math.min(Math.max(center - 0.5, 0), pixelCount - 1);
+    const position = clamp(center - 0.5, 0, pixelCount - 1);
     return {
       lowIndex: Math.floor(position),
       highIndex: Math.ceil(position),

@@ -8,6 +8,7 @@ import {
 } from '../../../helpers/locale/quantityFormatters';
 import {useFormatters} from '../../../helpers/locale/useFormatters';
 import {useTheme} from '../../../helpers/theme/useTheme';
+import {clamp} from '../../../monitor/math';
 import {useDriveLayout} from '../layout/driveLayout';
 import {estimateTextWidthEm, fitText} from '../layout/textFit';
 import {messages} from '../messages';
@@ -59,7 +60,7 @@ function QuantityReadout({
     unit,
     {width, height: fontSize},
     Math.max(fontSize * UNIT_SIZE_RATIO, MIN_UNIT_FONT_SIZE) *
-      Math.min(Math.max(fontScale, 1), MAX_UNIT_FONT_SCALE),
+      clamp(fontScale, 1, MAX_UNIT_FONT_SCALE),
   );
   return (
     <View
