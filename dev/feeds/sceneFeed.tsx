@@ -9,8 +9,9 @@ import type {Clock} from '../../services/clock';
 import type {MotionService} from '../../services/motion';
 import type {SpeedService} from '../../services/speed';
 import type {Unsubscribe} from '../../services/subscription';
+import {INITIAL_FRAME_CONFIG} from '../../vision/frameConfig';
 import type {FrameObservation} from '../../vision/types';
-import {INITIAL_FRAME_CONFIG, isFrameDue} from '../simulation/frameSchedule';
+import {isFrameDue} from '../simulation/frameSchedule';
 import type {Scene, SceneState} from '../simulation/scene';
 import {
   simulateMotion,

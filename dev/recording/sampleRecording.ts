@@ -1,9 +1,8 @@
+import {FRAME_RATE_HZ} from '../../vision/frameConfig';
 import {SCENE_CALIBRATION, SCENE_CAMERA} from '../simulation/projection';
 import {SCENES} from '../simulation/scenes';
 import {simulateDrive} from '../simulation/simulateDrive';
 import type {Recording} from './recordingSchema';
-
-const FRAME_RATE_HZ = 10;
 
 /** Returns a box-only recording of a lead 30 m ahead at 20 m/s, for tests. */
 export function createRecording(frameCount: number): Recording {

@@ -1,4 +1,4 @@
-import {INITIAL_FRAME_CONFIG} from '../simulation/frameSchedule';
+import {INITIAL_FRAME_CONFIG} from '../../vision/frameConfig';
 import {createSequencePlayer} from './sequencePlayer';
 
 const INFERENCE_MS = 2000;

@@ -5,11 +5,12 @@ import type {Clock} from '../../services/clock';
 import type {MotionService} from '../../services/motion';
 import type {SpeedService} from '../../services/speed';
 import type {Listener, Unsubscribe} from '../../services/subscription';
+import {INITIAL_FRAME_CONFIG} from '../../vision/frameConfig';
 import type {FrameObservation} from '../../vision/types';
 
 import type {ObserveFrame} from '../recording/frameObserver';
 import type {RecordedFrame} from '../recording/recordingSchema';
-import {INITIAL_FRAME_CONFIG, isFrameDue} from '../simulation/frameSchedule';
+import {isFrameDue} from '../simulation/frameSchedule';
 import {createPlaybackClock} from './playbackClock';
 
 /** The longest real wait for a frame; the rest of a gap in the recording is skipped. */

@@ -1,13 +1,13 @@
 import type {MotionReading} from '../../monitor/types';
 import {clipBox} from '../../vision/box';
 import {computeCrop} from '../../vision/crop';
+import {INITIAL_FRAME_CONFIG} from '../../vision/frameConfig';
 import type {
   Box,
   Detection,
   FrameConfig,
   FrameObservation,
 } from '../../vision/types';
-import {INITIAL_FRAME_CONFIG} from './frameSchedule';
 import type {DetectorNoise} from './noise';
 import {getHoodRowPx, projectVehicle, SCENE_CAMERA} from './projection';
 import type {SceneState} from './scene';

@@ -7,26 +7,20 @@ import type {
   CameraService,
 } from '../../services/camera';
 import type {Clock} from '../../services/clock';
-import type {FrameConfig, FrameObservation} from '../../vision/types';
+import {INITIAL_FRAME_CONFIG} from '../../vision/frameConfig';
+import type {FrameObservation} from '../../vision/types';
 import {SupervisedCamera} from './SupervisedCamera';
 import {createPipelineLoader} from './useFramePipeline';
-
-const DEFAULT_FRAME_CONFIG: FrameConfig = {
-  horizonRowPx: null,
-  frameRateHz: 10,
-  leadBox: null,
-  leadTrackId: null,
-};
 
 export function createCameraService(clock: Clock): CameraService {
   const observations = createEmitter<FrameObservation>();
   const failures = createEmitter<CameraFailure>();
-  const frameConfig = createSynchronizable(DEFAULT_FRAME_CONFIG);
+  const frameConfig = createSynchronizable(INITIAL_FRAME_CONFIG);
   const pipelineLoader = createPipelineLoader();
 
   function CameraPreview({isActive}: CameraPreviewProps): ReactElement {
     // The next screen must not inherit this one's lead or frame rate.
-    useEffect(() => () => frameConfig.setBlocking(DEFAULT_FRAME_CONFIG), []);
+    useEffect(() => () => frameConfig.setBlocking(INITIAL_FRAME_CONFIG), []);
     return (
       <SupervisedCamera
         isActive={isActive}

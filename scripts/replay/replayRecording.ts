@@ -11,10 +11,9 @@ import {
 import {createDriveMonitor} from '../../monitor/driveMonitor';
 import {LEARNING_DURATION_S} from '../../monitor/heightLearner';
 import type {GapSample} from '../../monitor/types';
+import {FRAME_RATE_HZ} from '../../vision/frameConfig';
 import type {FrameObservation} from '../../vision/types';
 import {readImage} from './recordingFiles';
-
-const FRAME_RATE_HZ = 10;
 
 export type ReplayStage = ObserverStage | 'monitor';
 

@@ -8,7 +8,7 @@ import {selectSettings} from '../../store/settings';
 import {saveLearningProgress, selectVehicle} from '../../store/vehicles';
 
 /** Learning needs no closing rate, so it keeps to the rate that a hot phone allows. */
-const FRAME_RATE_HZ = 5;
+const LEARNING_FRAME_RATE_HZ = 5;
 
 /**
  * Learns the vehicle's camera height from traffic, and returns null until the
@@ -30,7 +30,7 @@ export function useHeightLearning(
     const {thresholdS} = selectSettings(store.getState());
     const monitor = createDriveMonitor({calibration, thresholdS});
     const disconnect = connectMonitor(services, monitor, {
-      getFrameRateHz: () => FRAME_RATE_HZ,
+      getFrameRateHz: () => LEARNING_FRAME_RATE_HZ,
       onOutput: () => setProgress(monitor.getLearningProgress()),
     });
     return () => {

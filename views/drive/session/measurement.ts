@@ -3,9 +3,9 @@ import type {DriveMonitor} from '../../../monitor/driveMonitor';
 import type {GapSample, MonitorOutput} from '../../../monitor/types';
 import type {Services} from '../../../services/context';
 import type {Unsubscribe} from '../../../services/subscription';
+import {FRAME_RATE_HZ} from '../../../vision/frameConfig';
 import type {SnapshotStore} from './snapshot';
 
-const FRAME_RATE_HZ = 10;
 const HOT_FRAME_RATE_HZ = 5;
 const FRAME_TIMEOUT_POLL_MS = 200;
 /** Opening the camera and loading the model may take this long before it shows as a stall. */
